@@ -1,0 +1,4 @@
+// SKELETON
+export type TileCatalog = object;
+
+export const TILE_CATALOG: TileCatalog = {};
