@@ -1,0 +1,6 @@
+// SKELETON
+import type { AlertPlayer } from '../services/alert-player';
+
+export function createExpoAlertPlayer(): AlertPlayer {
+  return {} as AlertPlayer;
+}

@@ -1,0 +1,61 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileStorage, StoragePath } from '../services/file-storage';
+
+function resolvePath(path: StoragePath): [Directory, ...string[]] {
+  const [rootName, ...names] = path.split('/');
+  return [rootName === 'cache' ? Paths.cache : Paths.document, ...names];
+}
+
+function getFile(path: StoragePath): File {
+  return new File(...resolvePath(path));
+}
+
+function getDirectory(path: StoragePath): Directory {
+  return new Directory(...resolvePath(path));
+}
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+export function createExpoFileStorage(): FileStorage {
+  return {
+    getUri: (path) => Paths.join(...resolvePath(path)),
+    async readFile(path) {
+      const file = getFile(path);
+      return file.exists ? file.bytes() : null;
+    },
+    async getByteCount(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
+    async writeFile(path, bytes) {
+      const file = getFile(path);
+      createParentDirectory(file);
+      // The write and the move are synchronous, so all calls can share one temporary name.
+      const temporaryFile = getFile('cache/partial-write');
+      temporaryFile.write(bytes);
+      temporaryFile.moveSync(file, { overwrite: true });
+    },
+    async appendToFile(path, bytes) {
+      const file = getFile(path);
+      createParentDirectory(file);
+      file.write(bytes, { append: file.exists });
+    },
+    async listDirectory(path) {
+      const directory = getDirectory(path);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
+    async deleteDirectory(path) {
+      const directory = getDirectory(path);
+      if (directory.exists) directory.delete();
+    },
+    getFreeByteCount: async () => Paths.availableDiskSpace,
+    shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }),
+  };
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import type { Notifier } from '../services/notifier';
+
+export function createExpoNotifier(): Notifier {
+  return {} as Notifier;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import type { Billing } from '../services/billing';
+
+export function createUnavailableBilling(): Billing {
+  return {} as Billing;
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { fontFamilies, MAX_FONT_SCALE, radius, spacing } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Icon } from './Icon';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string | null;
+  hint?: string;
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, error, hint, accessory, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, tones, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      <View style={[styles.field, isFocused && styles.focusedField, !!error && styles.invalidField]}>
+        <AppText aria-hidden variant="caption" tone="neutral" numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={tones.action.main}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, !inputProps.value && styles.emptyInput, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
+      {error ? (
+        <Row role="alert" gap="xs" align="flex-start" style={styles.note}>
+          <Icon name="alert-circle" size={16} tone="danger" />
+          <AppText variant="caption" tone="danger" style={styles.errorText}>
+            {error}
+          </AppText>
+        </Row>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" tone="neutral" style={styles.note}>
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderColor: colors.inset,
+    borderRadius: radius.tile,
+    backgroundColor: colors.inset,
+  },
+  focusedField: { borderColor: tones.action.main },
+  invalidField: { borderColor: tones.danger.main },
+  // The input lies under the label, so that the whole field is the touch target.
+  label: { position: 'absolute', top: 5, left: 10, right: 10, pointerEvents: 'none' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingTop: 23,
+    paddingBottom: 5,
+    paddingHorizontal: 10,
+    color: colors.text,
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  emptyInput: { fontFamily: fontFamilies.regular },
+  multilineInput: { minHeight: 96, textAlignVertical: 'top', fontFamily: fontFamilies.regular },
+  accessory: { paddingRight: spacing.sm },
+  note: { paddingHorizontal: spacing.xs },
+  errorText: { flex: 1 },
+}));

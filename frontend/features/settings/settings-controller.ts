@@ -1,0 +1,33 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { Database } from '../../database/database';
+import { createStoredValue } from '../../database/stored-value';
+import type { Configuration } from '../../services/configuration';
+import { settingsSchema, type Settings } from './settings-schema';
+
+export type SettingsController = Awaited<ReturnType<typeof createSettingsController>>;
+
+export async function createSettingsController(database: Database, configuration: Configuration) {
+  const storedSettings = createStoredValue<Partial<Settings>>(database, 'settings');
+  const defaults = settingsSchema.parse({ units: configuration.defaultUnits });
+  const initialSettings = { ...defaults, ...(await storedSettings.readValue()) };
+  const store = createStore<Settings>(() => initialSettings);
+  const enqueueUpdate = pLimit(1);
+
+  /** Stores `changes`, then publishes them. Rejects and changes nothing if a value is outside its range. */
+  function updateSettings(changes: Partial<Settings>): Promise<void> {
+    return enqueueUpdate(async () => {
+      await storedSettings.writeValue(settingsSchema.parse({ ...store.getState(), ...changes }));
+      store.setState(changes);
+    });
+  }
+
+  function wipeData(): Promise<void> {
+    return enqueueUpdate(async () => {
+      await storedSettings.deleteValue();
+      store.setState(defaults);
+    });
+  }
+
+  return { store, updateSettings, wipeData };
+}

@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, zero until its first layout, and the `onLayout` handler that measures it. */
+export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A covered screen can report an empty layout.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }, []);
+  return [size, handleLayout];
+}

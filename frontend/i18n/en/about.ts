@@ -1,0 +1,2 @@
+// SKELETON
+export const about = {} as const;

@@ -1,0 +1,2 @@
+// SKELETON
+export const activities = {} as const;

@@ -1,0 +1,2 @@
+// SKELETON
+export const gisTool = {} as const;

@@ -1,0 +1,2 @@
+// SKELETON
+export const layers = {} as const;

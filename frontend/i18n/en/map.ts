@@ -1,0 +1,2 @@
+// SKELETON
+export const map = {} as const;

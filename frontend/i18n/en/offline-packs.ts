@@ -1,0 +1,2 @@
+// SKELETON
+export const offlinePacks = {} as const;

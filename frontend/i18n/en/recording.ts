@@ -1,0 +1,2 @@
+// SKELETON
+export const recording = {} as const;

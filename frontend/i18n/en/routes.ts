@@ -1,0 +1,2 @@
+// SKELETON
+export const routes = {} as const;

@@ -1,0 +1,2 @@
+// SKELETON
+export const tools = {} as const;

@@ -1,0 +1,2 @@
+// SKELETON
+export const uploads = {} as const;

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function AboutScreen() {
+  return <Screen title="About">{null}</Screen>;
+}

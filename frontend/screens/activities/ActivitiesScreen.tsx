@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function ActivitiesScreen() {
+  return <Screen title="Activities">{null}</Screen>;
+}

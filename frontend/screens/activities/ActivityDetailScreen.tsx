@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function ActivityDetailScreen() {
+  return <Screen title="ActivityDetail">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function ActivityMapScreen() {
+  return <Screen title="ActivityMap">{null}</Screen>;
+}

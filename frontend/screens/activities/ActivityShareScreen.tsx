@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function ActivityShareScreen() {
+  return <Screen title="ActivityShare">{null}</Screen>;
+}

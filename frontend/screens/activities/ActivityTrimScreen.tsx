@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function ActivityTrimScreen() {
+  return <Screen title="ActivityTrim">{null}</Screen>;
+}

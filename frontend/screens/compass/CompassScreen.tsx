@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function CompassScreen() {
+  return <Screen title="Compass">{null}</Screen>;
+}

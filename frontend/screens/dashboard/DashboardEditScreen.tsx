@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function DashboardEditScreen() {
+  return <Screen title="DashboardEdit">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function DashboardScreen() {
+  return <Screen title="Dashboard">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function FileImportScreen() {
+  return <Screen title="FileImport">{null}</Screen>;
+}

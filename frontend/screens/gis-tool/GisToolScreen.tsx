@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function GisToolScreen() {
+  return <Screen title="GisTool">{null}</Screen>;
+}

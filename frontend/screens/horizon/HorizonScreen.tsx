@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function HorizonScreen() {
+  return <Screen title="Horizon">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function LayersScreen() {
+  return <Screen title="Layers">{null}</Screen>;
+}

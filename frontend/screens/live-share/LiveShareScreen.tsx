@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function LiveShareScreen() {
+  return <Screen title="LiveShare">{null}</Screen>;
+}

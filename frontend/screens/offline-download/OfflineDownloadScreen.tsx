@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function OfflineDownloadScreen() {
+  return <Screen title="OfflineDownload">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function RecordButton(props: { onStarted?(): void }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function RouteDetailScreen() {
+  return <Screen title="RouteDetail">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function RoutesScreen() {
+  return <Screen title="Routes">{null}</Screen>;
+}

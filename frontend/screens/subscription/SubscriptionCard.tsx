@@ -1,0 +1,4 @@
+// SKELETON
+export function SubscriptionCard() {
+  return null;
+}

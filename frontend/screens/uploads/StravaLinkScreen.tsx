@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function StravaLinkScreen() {
+  return <Screen title="StravaLink">{null}</Screen>;
+}

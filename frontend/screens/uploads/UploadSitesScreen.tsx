@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function UploadSitesScreen() {
+  return <Screen title="UploadSites">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function WaypointEditScreen() {
+  return <Screen title="WaypointEdit">{null}</Screen>;
+}

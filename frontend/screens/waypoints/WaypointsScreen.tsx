@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../components/Screen';
+
+export function WaypointsScreen() {
+  return <Screen title="Waypoints">{null}</Screen>;
+}

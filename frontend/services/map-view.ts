@@ -1,0 +1,69 @@
+import type { BoundingBox, Coordinate, LatLon } from '@tarnway/core/geo/types';
+import type { ReactNode, Ref } from 'react';
+import type { TileLayer } from './tile-source';
+
+export interface MapCamera {
+  center: LatLon;
+  /** Fractional Web Mercator zoom: the world is 256 * 2^zoom points wide. */
+  zoom: number;
+}
+
+export interface MapViewport extends MapCamera {
+  bounds: BoundingBox;
+}
+
+/** A line is redrawn only when its object identity changes. */
+export interface MapLine {
+  id: string;
+  coordinates: readonly Coordinate[];
+  color: string;
+  width?: number;
+  /** `cased` is the default: a solid line with a white casing. */
+  style?: 'cased' | 'plain' | 'dashed';
+}
+
+export interface MapPolygon {
+  id: string;
+  coordinates: readonly Coordinate[];
+  strokeColor: string;
+  fillColor: string;
+}
+
+export interface MapMarker {
+  id: string;
+  position: LatLon;
+  /** A static square view of `size` points, centered on `position`. To change its look, change `id` too. */
+  content: ReactNode;
+  size: number;
+  /** Clockwise from north. Without it, the marker stays upright. */
+  rotationDeg?: number;
+  /** The accessible name. */
+  label?: string;
+  onPress?(): void;
+}
+
+/** Later entries are drawn on top. */
+export interface MapOverlay {
+  polygons?: readonly MapPolygon[];
+  lines?: readonly MapLine[];
+  markers?: readonly MapMarker[];
+}
+
+export interface MapViewHandle {
+  moveCamera(camera: Partial<MapCamera> & { headingDeg?: number }): void;
+}
+
+/** The map only draws. It fills its parent. */
+export interface MapViewProps extends Required<MapOverlay> {
+  ref?: Ref<MapViewHandle>;
+  size: { width: number; height: number };
+  initialCamera: MapCamera;
+  /** Bottom first, above the blank grid that the map draws itself. */
+  tileLayers: readonly TileLayer[];
+  isInteractive: boolean;
+  /** Called once the map is ready, and after each camera movement. */
+  onViewportChange?(viewport: MapViewport): void;
+  onUserPan?(): void;
+  onPress?(position: LatLon): void;
+  onLongPress?(position: LatLon): void;
+}

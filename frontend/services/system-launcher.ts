@@ -1,0 +1,8 @@
+/** Opens user interfaces outside the app. */
+export interface SystemLauncher {
+  openAppSettings(): Promise<void>;
+  /** Android only: the system's list of apps that are exempt from battery optimization. */
+  openBatterySettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
