@@ -1,0 +1,4 @@
+// SKELETON
+export function LeafletMapView() {
+  return null;
+}

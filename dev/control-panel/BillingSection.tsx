@@ -1,0 +1,6 @@
+// SKELETON
+import type { SectionProps } from './controls';
+
+export function BillingSection(props: SectionProps) {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import type { SectionProps } from './controls';
+
+export function GpsSection(props: SectionProps) {
+  return null;
+}

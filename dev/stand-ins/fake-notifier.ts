@@ -1,0 +1,7 @@
+// SKELETON
+import type { Notifier } from '@tarnway/frontend/services/notifier';
+import type { StandInContext } from './stand-in-context';
+
+export function createFakeNotifier(context: StandInContext) {
+  return {} as Notifier;
+}

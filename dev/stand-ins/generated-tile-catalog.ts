@@ -1,0 +1,6 @@
+// SKELETON
+import { TILE_CATALOG, type TileCatalog } from '@tarnway/core/tiles/catalog';
+
+export function createGeneratedTileCatalog(tileServerUrl: string): TileCatalog {
+  return TILE_CATALOG;
+}
