@@ -1,8 +1,126 @@
-// SKELETON
+import { createCourseTracker, UNKNOWN_COURSE } from '@tarnway/core/track/course-tracker';
+import { isAccurateFix } from '@tarnway/core/track/fix-accuracy';
+import type { Fix } from '@tarnway/core/track/types';
+import { createStore } from 'zustand/vanilla';
+import type { LocationMode, LocationRequest } from '../../services/location-provider';
+import type { Unsubscribe } from '../../services/subscription';
 import type { FeatureContext } from '../feature-context';
+import { createFixQueue } from './fix-queue';
+import { selectCurrentFix, type LocationState } from './location-state';
+import { createPermissionFlow } from './permission-flow';
+import { createUpdateSwitch } from './update-switch';
+
+const SIGNAL_TIMEOUT_MS = 20_000;
+
+/** The next fix waits for the returned promise, so a listener must not await the network. */
+export type FixListener = (fix: Fix) => void | Promise<void>;
 
 export type LocationController = Awaited<ReturnType<typeof createLocationController>>;
 
 export async function createLocationController(context: FeatureContext) {
-  return { async wipeData() {}, async completeStartup() {} };
+  const { services, deviceStore, scheduler, settings } = context;
+  const { locationProvider, clock } = services;
+  const store = createStore<LocationState>(() => ({
+    ...UNKNOWN_COURSE,
+    availability: 'undetermined',
+    isBackgroundGranted: false,
+    isPromptVisible: false,
+    signal: 'off',
+    fix: null,
+  }));
+  const consumers = new Set<{ mode: LocationMode; listener?: FixListener }>();
+  const permissionFlow = createPermissionFlow(locationProvider, store);
+  const updateSwitch = createUpdateSwitch(context, getRequiredRequest);
+  const enqueueFixes = createFixQueue(clock, deliverFix);
+  let updateCourse = createCourseTracker();
+  let lastDeliveryAtMs = 0;
+  let isStartupComplete = false;
+
+  function getRequiredRequest(): LocationRequest | null {
+    const { availability } = store.getState();
+    if (availability === 'undetermined' || availability === 'denied') return null;
+    const { isBatterySaverEnabled } = settings.store.getState();
+    if ([...consumers].some(({ mode }) => mode === 'background')) return { mode: 'background', isBatterySaverEnabled };
+    const isWatching = consumers.size > 0 && deviceStore.getState().isForeground && availability !== 'servicesOff';
+    return isWatching ? { mode: 'foreground', isBatterySaverEnabled } : null;
+  }
+
+  async function syncUpdates(): Promise<void> {
+    if (!isStartupComplete) return;
+    const isRequired = getRequiredRequest() !== null;
+    const isOff = store.getState().signal === 'off';
+    if (isRequired === isOff) store.setState({ signal: isRequired ? 'searching' : 'off', isMoving: false });
+    await updateSwitch.syncUpdates();
+  }
+
+  async function notifyListener(listener: FixListener | undefined, fix: Fix): Promise<void> {
+    try {
+      await listener?.(fix);
+    } catch (error) {
+      console.error(`fix listener ${listener?.name} failed`, error);
+    }
+  }
+
+  async function deliverFix(fix: Fix): Promise<void> {
+    await Promise.all([...consumers].map(({ listener }) => notifyListener(listener, fix)));
+    lastDeliveryAtMs = clock.getNowMs();
+    const quality = isAccurateFix(fix) ? 'good' : 'weak';
+    store.setState(({ signal }) => ({ ...updateCourse(fix), fix, signal: signal === 'off' ? signal : quality }));
+  }
+
+  function refreshAccess(): Promise<void> {
+    return permissionFlow.refreshAccess().catch((error: unknown) => console.error('readAccess failed', error));
+  }
+
+  await refreshAccess();
+  locationProvider.setFixListener(async (fixes) => {
+    await enqueueFixes(fixes);
+    await scheduler.runScheduledTasks();
+  });
+  scheduler.addTask(async function detectSignalLoss(nowMs) {
+    if (!selectCurrentFix(store.getState()) || Math.abs(nowMs - lastDeliveryAtMs) < SIGNAL_TIMEOUT_MS) return;
+    store.setState({ signal: 'lost', isMoving: false });
+    // The location switch in Android's quick settings changes without an app state event.
+    await refreshAccess();
+  });
+  settings.store.subscribe(() => void syncUpdates());
+  deviceStore.subscribe((state, previousState) => {
+    if (state.isForeground && !previousState.isForeground) void refreshAccess();
+    void syncUpdates();
+  });
+  store.subscribe((state, previousState) => {
+    if (state.fix !== previousState.fix && state.availability === 'servicesOff') void refreshAccess();
+    if (state.availability === previousState.availability || !isStartupComplete) return;
+    if (state.availability === 'available') void updateSwitch.restartUpdates();
+    void syncUpdates();
+  });
+
+  return {
+    ...permissionFlow,
+    store,
+    refreshAccess,
+    /**
+     * Keeps GPS on until the returned function is called. `listener` receives every fix in order, including
+     * inaccurate ones (see `isAccurateFix`). Its failure affects no other listener. It asks for no permission.
+     */
+    subscribeToFixes(mode: LocationMode, listener?: FixListener): Unsubscribe {
+      const consumer = { mode, listener };
+      consumers.add(consumer);
+      void syncUpdates();
+      return () => {
+        consumers.delete(consumer);
+        void syncUpdates();
+      };
+    },
+    /** Call it once every feature has restored its subscription. It stops a restored task that nothing needs. */
+    async completeStartup(): Promise<void> {
+      isStartupComplete = true;
+      await syncUpdates();
+    },
+    async wipeData(): Promise<void> {
+      updateCourse = createCourseTracker();
+      store.setState({ ...UNKNOWN_COURSE, fix: null, signal: 'off' });
+      await syncUpdates();
+    },
+  };
 }
