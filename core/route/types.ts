@@ -1,4 +1,5 @@
-import type { Coordinate, LatLon } from '../geo/types';
+import type { BoundingBox, Coordinate, LatLon } from '../geo/types';
+import type { SeriesPoint } from '../track/types';
 
 /** No line connects the last coordinate of a segment to the first coordinate of the next. */
 export interface RouteLine {
@@ -10,12 +11,46 @@ export interface RouteLine {
 export const ROUTE_SOURCES = ['search', 'activity', 'import'] as const;
 export type RouteSource = (typeof ROUTE_SOURCES)[number];
 
-export interface Route extends RouteLine {
+interface RouteHeader {
   id: string;
   name: string;
   source: RouteSource;
+  /** Identifies the catalog entry, activity or file content that the route was made from. */
+  originKey: string | null;
+  /** Summed within segments. */
   lengthM: number;
   createdAtMs: number;
+}
+
+export interface Route extends RouteHeader, RouteLine {}
+
+export interface ElevationStatistics {
+  ascentM: number;
+  descentM: number;
+  minEle: number;
+  maxEle: number;
+}
+
+/** A simplified route, for drawing. */
+export interface RouteShape {
+  segments: Coordinate[][];
+  /** Elevation against distance, both in meters. Empty without elevation. */
+  profile: SeriesPoint[];
+}
+
+export interface RouteListItem extends RouteHeader {
+  /** Null if the route has no elevation. */
+  elevation: ElevationStatistics | null;
+  waypointCount: number;
+  thumbnail: RouteShape;
+}
+
+export interface RouteOverview extends RouteHeader {
+  /** Null if the route has no elevation. */
+  elevation: ElevationStatistics | null;
+  segmentCount: number;
+  bounds: BoundingBox;
+  shape: RouteShape;
 }
 
 export const WAYPOINT_KINDS = ['poi', 'water', 'summit', 'other'] as const;

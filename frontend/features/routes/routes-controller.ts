@@ -1,4 +1,6 @@
 // SKELETON
+import { createStore } from 'zustand/vanilla';
+import type { RoutesController } from './types';
 import type { FeatureContext } from '../feature-context';
 import type { WaypointsController } from '../waypoints/waypoints-controller';
 import type { ActivitiesController } from '../activities/activities-controller';
@@ -8,8 +10,12 @@ interface RoutesDependencies {
   activities: ActivitiesController;
 }
 
-export type RoutesController = Awaited<ReturnType<typeof createRoutesController>>;
+export type { RoutesController };
 
 export async function createRoutesController(context: FeatureContext, dependencies: RoutesDependencies) {
-  return { async wipeData() {} };
+  return {
+    async wipeData() {},
+    store: createStore(() => ({ revision: 0 })),
+    subscribeToChanges() {},
+  } as unknown as RoutesController;
 }

@@ -1,8 +1,14 @@
 // SKELETON
+import { createStore } from 'zustand/vanilla';
+import type { WaypointsController } from './types';
 import type { FeatureContext } from '../feature-context';
 
-export type WaypointsController = Awaited<ReturnType<typeof createWaypointsController>>;
+export type { WaypointsController };
 
 export async function createWaypointsController(context: FeatureContext) {
-  return { async wipeData() {} };
+  return {
+    async wipeData() {},
+    store: createStore(() => ({ revision: 0 })),
+    subscribeToChanges() {},
+  } as unknown as WaypointsController;
 }

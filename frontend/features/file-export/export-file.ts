@@ -1,0 +1,31 @@
+import { buildFileName } from '@tarnway/core/text/file-name';
+import type { FileStorage, StoragePath } from '../../services/file-storage';
+
+export const EXPORT_DIRECTORY = 'cache/exports';
+
+/** Appends to the file. Text is encoded as UTF-8. */
+export type WriteChunk = (chunk: string | Uint8Array) => Promise<void>;
+
+export interface ExportFile {
+  /** Any text. It is made safe for a file name. */
+  name: string;
+  extension: string;
+  mimeType: string;
+  writeContent(writeChunk: WriteChunk): Promise<void>;
+}
+
+/** Writes a file into `EXPORT_DIRECTORY` and opens the share sheet. If `writeContent` rejects, no file remains. */
+export async function shareExportFile(fileStorage: FileStorage, file: ExportFile): Promise<void> {
+  const path: StoragePath = `${EXPORT_DIRECTORY}/${buildFileName(file.name, file.extension)}`;
+  const encoder = new TextEncoder();
+  await fileStorage.deleteFile(path);
+  try {
+    await file.writeContent((chunk) =>
+      fileStorage.appendToFile(path, typeof chunk === 'string' ? encoder.encode(chunk) : chunk),
+    );
+  } catch (error) {
+    await fileStorage.deleteFile(path);
+    throw error;
+  }
+  await fileStorage.shareFile(path, file.mimeType);
+}
