@@ -1,3 +1,59 @@
+CREATE TABLE `activities` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`state` text NOT NULL,
+	`time_origin_ms` integer NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`ended_at_ms` integer NOT NULL,
+	`accumulator` text NOT NULL,
+	`thumbnail` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `activities_id_unique` ON `activities` (`id`);--> statement-breakpoint
+CREATE INDEX `activities_by_start` ON `activities` (`state`,`started_at_ms`);--> statement-breakpoint
+CREATE UNIQUE INDEX `activities_single_unfinished` ON `activities` ((state <> 'saved')) WHERE state IN ('recording', 'paused');--> statement-breakpoint
+CREATE TABLE `activity_summaries` (
+	`activity_key` integer PRIMARY KEY NOT NULL,
+	`summary` text NOT NULL,
+	FOREIGN KEY (`activity_key`) REFERENCES `activities`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sensor_samples` (
+	`activity_key` integer NOT NULL,
+	`seq` integer NOT NULL,
+	`segment_index` integer NOT NULL,
+	`time_offset_ms` integer NOT NULL,
+	`hr` integer,
+	`cadence` integer,
+	`power_w` integer,
+	`speed_sensor_cmps` integer,
+	PRIMARY KEY(`activity_key`, `seq`),
+	FOREIGN KEY (`activity_key`) REFERENCES `activities`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `track_points` (
+	`activity_key` integer NOT NULL,
+	`seq` integer NOT NULL,
+	`segment_index` integer NOT NULL,
+	`time_offset_ms` integer NOT NULL,
+	`hr` integer,
+	`cadence` integer,
+	`power_w` integer,
+	`speed_sensor_cmps` integer,
+	`lat_e7` integer NOT NULL,
+	`lon_e7` integer NOT NULL,
+	`ele_cm` integer,
+	`accuracy_dm` integer,
+	`raw_lat_offset_e7` integer NOT NULL,
+	`raw_lon_offset_e7` integer NOT NULL,
+	`raw_ele_offset_cm` integer,
+	`raw_speed_cmps` integer,
+	PRIMARY KEY(`activity_key`, `seq`),
+	FOREIGN KEY (`activity_key`) REFERENCES `activities`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
