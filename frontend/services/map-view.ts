@@ -1,12 +1,9 @@
 import type { BoundingBox, Coordinate, LatLon } from '@tarnway/core/geo/types';
+import type { MapCamera, MapSize } from '@tarnway/core/map/camera';
 import type { ReactNode, Ref } from 'react';
 import type { TileLayer } from './tile-source';
 
-export interface MapCamera {
-  center: LatLon;
-  /** Fractional Web Mercator zoom: the world is 256 * 2^zoom points wide. */
-  zoom: number;
-}
+export type { MapCamera };
 
 export interface MapViewport extends MapCamera {
   bounds: BoundingBox;
@@ -56,7 +53,7 @@ export interface MapViewHandle {
 /** The map only draws. It fills its parent. */
 export interface MapViewProps extends Required<MapOverlay> {
   ref?: Ref<MapViewHandle>;
-  size: { width: number; height: number };
+  size: MapSize;
   initialCamera: MapCamera;
   /** Bottom first, above the blank grid that the map draws itself. */
   tileLayers: readonly TileLayer[];
