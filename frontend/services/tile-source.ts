@@ -1,3 +1,5 @@
+import type { TileLayerDescriptor } from '@tarnway/core/tiles/tile-layers';
+
 /** The props that make react-native-maps' `UrlTile` read the same URL or file as `getTile`. */
 export interface NativeOverlayProps {
   urlTemplate: string;
@@ -13,13 +15,6 @@ export interface TileSource {
   getNativeOverlayProps(): NativeOverlayProps;
 }
 
-export interface TileLayer {
-  /** Changes whenever any other field changes. */
-  id: string;
-  kind: 'pack' | 'online';
+export interface TileLayer extends TileLayerDescriptor {
   source: TileSource;
-  minZoom: number;
-  /** Above this zoom, the tiles of this zoom are scaled. */
-  maxNativeZoom: number;
-  attribution: string;
 }

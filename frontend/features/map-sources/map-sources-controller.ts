@@ -1,8 +1,67 @@
-// SKELETON
+import { customSourceSchema, toMapSource, type CustomSource } from '@tarnway/core/tiles/custom-source';
+import { isSourceLocked } from '@tarnway/core/tiles/map-source';
+import type { MapSource } from '@tarnway/core/tiles/types';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { createStoredValue } from '../../database/stored-value';
 import type { FeatureContext } from '../feature-context';
+
+interface MapSourcesState {
+  customSources: readonly CustomSource[];
+  /** The sources of the catalog, then the custom sources. */
+  sources: readonly MapSource[];
+}
 
 export type MapSourcesController = Awaited<ReturnType<typeof createMapSourcesController>>;
 
-export async function createMapSourcesController(context: FeatureContext) {
-  return { async wipeData() {} };
+export async function createMapSourcesController({ services, database, settings }: FeatureContext) {
+  const catalog = services.tileCatalog;
+  const [defaultSource] = catalog.sources;
+  const storedSources = createStoredValue<readonly CustomSource[]>(database, 'customMapSources');
+  const enqueueUpdate = pLimit(1);
+
+  function buildState(customSources: readonly CustomSource[]): MapSourcesState {
+    return {
+      customSources,
+      sources: [...catalog.sources, ...customSources.map((source) => toMapSource(source, catalog))],
+    };
+  }
+
+  const initialState = buildState((await storedSources.readValue()) ?? []);
+  const store = createStore(() => initialState);
+  const listCustomSources = () => store.getState().customSources;
+
+  function updateCustomSources(update: (current: readonly CustomSource[]) => CustomSource[]): Promise<void> {
+    return enqueueUpdate(async () => {
+      const customSources = update(listCustomSources());
+      await storedSources.writeValue(customSources);
+      store.setState(buildState(customSources));
+    });
+  }
+
+  function findSource(sourceId: string | null): MapSource | undefined {
+    return store.getState().sources.find((source) => source.id === sourceId);
+  }
+
+  /** The setting keeps a locked source, so that a renewal brings it back. */
+  function getSelectedSource(): MapSource {
+    const { mapSourceId, subscriptionActive } = settings.store.getState();
+    const source = findSource(mapSourceId);
+    return source && !isSourceLocked(source, subscriptionActive) ? source : defaultSource;
+  }
+
+  /** Adds the sources of a backup, except those whose id exists. Rejects and adds none if one is invalid. */
+  async function restoreCustomSources(candidates: readonly unknown[]): Promise<void> {
+    const restored = customSourceSchema.array().parse(candidates);
+    await updateCustomSources((current) =>
+      [...current, ...restored].filter((source, index, all) => all.findIndex(({ id }) => id === source.id) === index),
+    );
+  }
+
+  async function wipeData(): Promise<void> {
+    await enqueueUpdate(storedSources.deleteValue);
+    store.setState(buildState([]));
+  }
+
+  return { store, defaultSource, findSource, getSelectedSource, listCustomSources, restoreCustomSources, wipeData };
 }

@@ -1,0 +1,4 @@
+// SKELETON
+export function RouteCoverageCard({ routeId }: { routeId: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function RouteCoveragePill({ routeId }: { routeId: string }) {
+  return null;
+}
