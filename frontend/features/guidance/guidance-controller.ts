@@ -1,4 +1,6 @@
 // SKELETON
+import { createStore } from 'zustand/vanilla';
+import { IDLE_GUIDANCE_STATE } from './guidance-store';
 import type { FeatureContext } from '../feature-context';
 import type { LocationController } from '../location/location-controller';
 import type { RoutesController } from '../routes/routes-controller';
@@ -17,5 +19,13 @@ interface GuidanceDependencies {
 export type GuidanceController = Awaited<ReturnType<typeof createGuidanceController>>;
 
 export async function createGuidanceController(context: FeatureContext, dependencies: GuidanceDependencies) {
-  return { async wipeData() {} };
+  const store = createStore(() => IDLE_GUIDANCE_STATE);
+  return {
+    store,
+    /** Asks for the location permission first. Resolves to whether guidance started. */
+    startGuidance: async (routeId: string) => false,
+    startBacktrack: async () => false,
+    async stopGuidance() {},
+    async wipeData() {},
+  };
 }

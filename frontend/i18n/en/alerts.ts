@@ -1,2 +1,5 @@
-// SKELETON
-export const alerts = {} as const;
+export const alerts = {
+  spoken: {
+    split: { metric: 'Kilometer {{splitNumber}}, {{duration}}', imperial: 'Mile {{splitNumber}}, {{duration}}' },
+  },
+} as const;

@@ -1,0 +1,4 @@
+// SKELETON
+export function UploadButton(props: { activityId: string }) {
+  return null;
+}

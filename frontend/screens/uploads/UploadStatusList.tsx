@@ -1,0 +1,4 @@
+// SKELETON
+export function UploadStatusList(props: { activityId: string }) {
+  return null;
+}
