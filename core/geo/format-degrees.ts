@@ -1,4 +1,4 @@
-import DMS from 'geographiclib-dms';
+import DMS, { type DMSTrailingComponent } from 'geographiclib-dms';
 import type { LatLon } from './types';
 
 /** 5 decimals resolve about 1 m. */
@@ -14,7 +14,11 @@ export function formatDecimalPosition({ lat, lon }: LatLon): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
 
-function formatSexagesimalPosition({ lat, lon }: LatLon, lastUnit: number, fractionDigitCount: number): string {
+function formatSexagesimalPosition(
+  { lat, lon }: LatLon,
+  lastUnit: DMSTrailingComponent,
+  fractionDigitCount: number,
+): string {
   const [latText, lonText] = [lat, lon].map((angleDeg) => DMS.Encode(Math.abs(angleDeg), lastUnit, fractionDigitCount));
   return `${latText}${lat < 0 ? 'S' : 'N'} ${lonText}${lon < 0 ? 'W' : 'E'}`;
 }

@@ -1,0 +1,28 @@
+const LAT_LABEL = String.raw`"?\bLAT(?:ITUDE)?\.?"? ?[:=]? ?`;
+const LON_LABEL = String.raw`"?\b(?:LONGITUDE|LONG|LON|LNG)\.?"? ?[:=]? ?`;
+
+/** Applied in order, to upper-case text. */
+const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  // Zero-width and text-direction characters, which web pages put around coordinates.
+  [/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, ''],
+  [/\s+/g, ' '],
+  [/[\u2010-\u2015\u2212\uFF0D]/g, '-'],
+  [/\uFF0C/g, ','],
+  [/[º˚*]|DEGREES?|DEG/g, '°'],
+  [/[′’‘´`ʹʼ]|MINUTES?|MIN/g, "'"],
+  [/[″”“ʺ]|''|SECONDS?|SEC/g, '"'],
+  [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
+  [/^ ?(?:COORDINATES|GPS|UTM|MGRS) ?:?/, ''],
+  [/^[ ([{]+|[ )\]}.,;]+$/g, ''],
+  [/(^|[ :=])"([^"]*\d[^"]*)"(?=$|[ ,])/g, '$1$2'],
+  [new RegExp(`^${LAT_LABEL}(.+?)[ ,;]+${LON_LABEL}(.+)$`), '$1;$2'],
+  [new RegExp(`^${LON_LABEL}(.+?)[ ,;]+${LAT_LABEL}(.+)$`), '$2;$1'],
+];
+
+/** Converts typographic symbols, unit words and labels to upper-case ASCII and `°`, with single spaces. */
+export function normalizeCoordinateText(text: string): string {
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.toUpperCase(),
+  );
+}
