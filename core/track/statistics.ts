@@ -1,6 +1,6 @@
 import { computeDistanceM } from '../geo/sphere';
 import { addElevation, createElevationTotals, type ElevationTotals } from './elevation-totals';
-import type { ActivityStatistics, SensorSample, TrackPoint } from './types';
+import { isTrackPoint, type ActivityStatistics, type SensorSample, type TrackPoint, type TrackRecord } from './types';
 
 export const MOVING_SPEED_THRESHOLD_MPS = 0.5;
 
@@ -64,7 +64,8 @@ export function getDurationMs({ completedDurationMs, lastSegment }: StatisticsAc
   return completedDurationMs + (lastSegment ? lastSegment.endMs - lastSegment.startMs : 0);
 }
 
-function addTime(accumulator: StatisticsAccumulator, { segmentIndex, timeMs }: SensorSample): void {
+/** Updates only the duration. */
+export function addTime(accumulator: StatisticsAccumulator, { segmentIndex, timeMs }: SensorSample): void {
   const span = accumulator.lastSegment;
   if (span?.segmentIndex !== segmentIndex) {
     accumulator.completedDurationMs = getDurationMs(accumulator);
@@ -119,6 +120,11 @@ export function addSample(accumulator: StatisticsAccumulator, sample: SensorSamp
   accumulator.maxReportedSpeed = Math.max(accumulator.maxReportedSpeed, sample.speedSensor ?? 0);
   addTime(accumulator, sample);
   accumulator.sampleCount++;
+}
+
+export function addRecord(accumulator: StatisticsAccumulator, record: TrackRecord): void {
+  if (isTrackPoint(record)) addPoint(accumulator, record);
+  else addSample(accumulator, record);
 }
 
 export interface MotionTotals {

@@ -40,6 +40,12 @@ export interface TrackPoint extends LatLon, SensorSample {
   rawSpeedMps: number | null;
 }
 
+export type TrackRecord = TrackPoint | SensorSample;
+
+export function isTrackPoint(record: TrackRecord): record is TrackPoint {
+  return 'lat' in record;
+}
+
 /** Speeds are in m/s. */
 export interface ActivityStatistics {
   pointCount: number;

@@ -6,7 +6,7 @@ import {
   type PointRow,
   type SampleRow,
 } from '@tarnway/core/track/encoding';
-import { addPoint, addSample, createStatisticsAccumulator } from '@tarnway/core/track/statistics';
+import { addRecord, createStatisticsAccumulator } from '@tarnway/core/track/statistics';
 import type { SensorSample, TrackPoint } from '@tarnway/core/track/types';
 import { inArray } from 'drizzle-orm';
 import type { Database } from './database';
@@ -66,10 +66,7 @@ export function createTrackRepository(database: Database) {
       ...points.map((row) => decodePoint(row, timeOriginMs)),
       ...samples.map((row) => decodeSample(row, timeOriginMs)),
     ].sort((first, second) => first.segmentIndex - second.segmentIndex);
-    for (const record of records) {
-      if ('lat' in record) addPoint(accumulator, record as TrackPoint);
-      else addSample(accumulator, record);
-    }
+    for (const record of records) addRecord(accumulator, record);
     const endedAtMs = accumulator.lastSegment?.endMs ?? activity.endedAtMs;
     await database.runTransaction(async (connection) => {
       await pointTable.insertRows(connection, key, activity.accumulator.pointCount, points);

@@ -1,18 +1,27 @@
+import { interpolateSeries } from '@tarnway/core/track/series';
 import type { SeriesPoint } from '@tarnway/core/track/types';
 import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Line } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { Tone } from '../../styles/theme';
+import { mapColors, type Tone } from '../../styles/theme';
+import {
+  computeYDomain,
+  listXTicks,
+  listYTicks,
+  X_AXIS_HEIGHT,
+  Y_AXIS_WIDTH,
+  type ChartAxis,
+  type Domain,
+} from './chart-scales';
+import { ChartArea, ChartAxes, ChartDot, type Plot } from './ChartLayers';
 
-export interface ChartAxis {
-  /** Series units per displayed unit, such as 1000 for meters shown as kilometers. Ticks are round displayed values. */
-  unitSize: number;
-  /** Follows the last tick of the x axis. */
-  unit?: string;
-}
+export type { ChartAxis };
+
+/** Leaves room for a dot at the edge of the series. */
+export const PLOT_PADDING = 7;
 
 export interface AreaChartProps {
   /** Ascending in x, in SI units, already downsampled. */
@@ -23,6 +32,8 @@ export interface AreaChartProps {
   summary?: string;
   xAxis?: ChartAxis;
   yAxis?: ChartAxis;
+  /** The default is the x range of `series`. Stacked charts share one. */
+  xDomain?: Domain;
   /** The smallest y range, so that noise on level data does not fill the height. */
   minYSpan?: number;
   /** Draws the series up to this x in gray, with the position dot. */
@@ -33,20 +44,85 @@ export interface AreaChartProps {
   cursorX?: number;
 }
 
-// SKELETON: only the series is drawn. The gradient, axes, progress, markers and cursor are missing.
-export function AreaChart({ series, height, tone }: AreaChartProps) {
+/** Memoized, so that moving the cursor does not rebuild the paths. */
+const SeriesLayer = memo(function SeriesLayer({
+  plot,
+  series,
+  tone,
+  progressX,
+}: Pick<AreaChartProps, 'series' | 'tone' | 'progressX'> & { plot: Plot }) {
   const color = useTheme().tones[tone].main;
-  const [{ width }, handleLayout] = useLayoutSize();
-  const values = series.flatMap(([, y]) => y ?? []);
-  const scaleX = scaleLinear([series[0]?.[0] ?? 0, series.at(-1)?.[0] ?? 1], [0, width]);
-  const scaleY = scaleLinear([Math.min(...values), Math.max(...values)], [height - 7, 7]);
-  const points = series.flatMap(([x, y]): [number, number][] => (y === null ? [] : [[scaleX(x), scaleY(y)]]));
+  if (progressX === undefined) return <ChartArea plot={plot} series={series} color={color} />;
+  const progressPoint: SeriesPoint = [progressX, interpolateSeries(series, progressX)];
   return (
-    <View onLayout={handleLayout} style={{ height }}>
-      <Svg width={width} height={height}>
-        <Path d={area().y0(height)(points) ?? ''} fill={color} fillOpacity={0.2} />
-        <Path d={line()(points) ?? ''} fill="none" stroke={color} strokeWidth={2} />
-      </Svg>
+    <G>
+      <ChartArea
+        plot={plot}
+        series={[...series.filter(([x]) => x < progressX), progressPoint]}
+        color={mapColors.stale}
+      />
+      <ChartArea plot={plot} series={[progressPoint, ...series.filter(([x]) => x > progressX)]} color={color} />
+    </G>
+  );
+});
+
+function ChartDrawing(props: AreaChartProps & { width: number }) {
+  const { series, width, height, tone, xAxis, yAxis, minYSpan = 0, progressX, markerXs = [], cursorX } = props;
+  const { colors, tones } = useTheme();
+  const [minX, maxX] = props.xDomain ?? [series[0]?.[0] ?? 0, series.at(-1)?.[0] ?? 1];
+  const [minY, maxY] = computeYDomain(series, minYSpan, yAxis);
+  const plotWidth = width - (yAxis ? Y_AXIS_WIDTH : 0);
+  const plotHeight = height - (xAxis ? X_AXIS_HEIGHT : 0);
+  const baselineY = plotHeight - (yAxis ? PLOT_PADDING : 0);
+  const sidePadding = yAxis || markerXs.length > 0 || progressX !== undefined ? PLOT_PADDING : 0;
+  const plot = useMemo<Plot>(
+    () => ({
+      width: plotWidth,
+      height: plotHeight,
+      baselineY,
+      scaleX: scaleLinear([minX, maxX], [sidePadding, plotWidth - sidePadding]).clamp(true),
+      scaleY: scaleLinear([minY, maxY], [plotHeight - PLOT_PADDING, PLOT_PADDING]),
+    }),
+    [plotWidth, plotHeight, baselineY, sidePadding, minX, maxX, minY, maxY],
+  );
+  const getPoint = (x: number): SeriesPoint => [x, interpolateSeries(series, x)];
+  return (
+    <Svg aria-hidden width={width} height={height} style={{ position: 'absolute' }}>
+      <ChartAxes
+        plot={plot}
+        xTicks={xAxis ? listXTicks([minX, maxX], xAxis, plotWidth) : []}
+        yTicks={yAxis ? listYTicks([minY, maxY], yAxis, plotHeight - 2 * PLOT_PADDING) : []}
+      />
+      <SeriesLayer plot={plot} series={series} tone={tone} progressX={progressX} />
+      {markerXs.map((x, markerIndex) => (
+        <ChartDot key={markerIndex} plot={plot} point={getPoint(x)} radius={4.5} color={tones[tone].main} />
+      ))}
+      {progressX !== undefined && (
+        <ChartDot plot={plot} point={getPoint(progressX)} radius={6} color={tones.action.main} />
+      )}
+      {cursorX !== undefined && (
+        <G>
+          <Line
+            x1={plot.scaleX(cursorX)}
+            x2={plot.scaleX(cursorX)}
+            y2={baselineY}
+            stroke={colors.text}
+            strokeWidth={1.2}
+          />
+          <ChartDot plot={plot} point={getPoint(cursorX)} radius={5.5} color={tones[tone].main} />
+        </G>
+      )}
+    </Svg>
+  );
+}
+
+export function AreaChart(props: AreaChartProps) {
+  const { series, height, summary } = props;
+  const [{ width }, handleLayout] = useLayoutSize();
+  const accessibilityProps = summary ? ({ accessible: true, role: 'img', 'aria-label': summary } as const) : {};
+  return (
+    <View {...accessibilityProps} onLayout={handleLayout} style={{ height }}>
+      {width > 0 && series.length > 0 && <ChartDrawing {...props} width={width} />}
     </View>
   );
 }
