@@ -54,6 +54,41 @@ CREATE TABLE `track_points` (
 	FOREIGN KEY (`activity_key`) REFERENCES `activities`(`key`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `route_chunks` (
+	`route_id` text NOT NULL,
+	`chunk_index` integer NOT NULL,
+	`coordinates` text NOT NULL,
+	PRIMARY KEY(`route_id`, `chunk_index`),
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `routes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`name` text NOT NULL,
+	`source` text NOT NULL,
+	`origin_key` text,
+	`created_at_ms` integer NOT NULL,
+	`is_reversed` integer NOT NULL,
+	`length_m` real NOT NULL,
+	`elevation` text,
+	`thumbnail` text NOT NULL,
+	`segment_start_indexes` text NOT NULL,
+	`outline` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `waypoints` (
+	`id` text PRIMARY KEY NOT NULL,
+	`route_id` text,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`note` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `waypoints_by_route` ON `waypoints` (`route_id`);--> statement-breakpoint
 CREATE TABLE `sensors` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
