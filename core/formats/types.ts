@@ -34,11 +34,5 @@ export interface TrackFile extends FileContent {
   format: FileFormat;
 }
 
-/** Random access to the bytes of a file. */
-export interface ByteSource {
-  byteCount: number;
-  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
-}
-
 /** Awaited between two chunks of long work, with the completed fraction. A rejection cancels the work. */
 export type ProgressCallback = (fraction: number) => void | Promise<void>;

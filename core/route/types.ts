@@ -38,20 +38,25 @@ export interface RouteShape {
   profile: SeriesPoint[];
 }
 
-export interface RouteListItem extends RouteHeader {
-  /** Null if the route has no elevation. */
-  elevation: ElevationStatistics | null;
-  waypointCount: number;
-  thumbnail: RouteShape;
+export interface RouteOutline extends RouteShape {
+  /** The distance along the full route of each coordinate of `segments`. */
+  distancesM: number[];
+  bounds: BoundingBox;
 }
 
-export interface RouteOverview extends RouteHeader {
+export interface RouteSummary {
+  lengthM: number;
   /** Null if the route has no elevation. */
   elevation: ElevationStatistics | null;
-  segmentCount: number;
-  bounds: BoundingBox;
-  shape: RouteShape;
+  thumbnail: RouteShape;
+  outline: RouteOutline;
 }
+
+export interface RouteListItem extends RouteHeader, Omit<RouteSummary, 'outline'> {
+  waypointCount: number;
+}
+
+export interface RouteOverview extends RouteHeader, Omit<RouteSummary, 'thumbnail'> {}
 
 export const WAYPOINT_KINDS = ['poi', 'water', 'summit', 'other'] as const;
 export type WaypointKind = (typeof WAYPOINT_KINDS)[number];

@@ -5,6 +5,7 @@ import type {
   RouteListItem,
   RouteOverview,
   RouteSource,
+  RouteSummary,
   Waypoint,
   WaypointFields,
 } from '@tarnway/core/route/types';
@@ -24,6 +25,8 @@ export interface NewRoute extends RouteLine {
 export interface RouteRecord extends NewRoute {
   id: string;
   createdAtMs: number;
+  /** Computed from the line if absent. */
+  summary?: RouteSummary;
 }
 
 export interface RouteChange {

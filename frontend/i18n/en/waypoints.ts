@@ -1,2 +1,36 @@
-// SKELETON
-export const waypoints = {} as const;
+export const waypoints = {
+  title: 'Waypoints',
+  searchPlaceholder: 'Search your waypoints',
+  add: 'Add waypoint',
+  empty: {
+    title: 'No waypoints yet',
+    message: 'Press and hold the map to mark a spring, a summit or your car. You can also type coordinates.',
+  },
+  noMatch: 'None of your waypoints has “{{query}}” in its name.',
+  kinds: { poi: 'Place', water: 'Water', summit: 'Summit', other: 'Other' },
+  defaultName: 'Waypoint {{number}}',
+  newTitle: 'New waypoint',
+  editTitle: 'Waypoint',
+  namePlaceholder: 'Spring below the pass',
+  kind: 'Kind',
+  note: 'Note',
+  notePlaceholder: 'Optional',
+  position: 'Position',
+  positionRequired: 'Enter a position, or choose one on the map.',
+  route: 'Route',
+  routeDescription: 'A route’s waypoints alert you while you follow it, and are deleted with it.',
+  standalone: 'Standalone',
+  standaloneHint: 'Not part of a route',
+  showOnMap: 'Show on map',
+  pointCompass: 'Point the compass at it',
+  delete: 'Delete waypoint',
+  saved: 'Waypoint saved',
+  deleted: 'Waypoint deleted',
+  missing: { title: 'This waypoint is gone', message: 'It was deleted, alone or with its route.' },
+  discard: {
+    title: 'Discard changes?',
+    message: 'This waypoint has changes that aren’t saved.',
+    cancel: 'Keep editing',
+    confirm: 'Discard',
+  },
+} as const;

@@ -1,0 +1,40 @@
+import { FileError } from './file-error';
+import { MAX_NESTING_DEPTH, MAX_POINT_COUNT } from './limits';
+import { decodeTextChunks } from './text-decoding';
+import type { ProgressCallback } from './types';
+
+/** Each point is one array. The remainder allows for features and their properties. */
+const MAX_CONTAINER_COUNT = 2 * MAX_POINT_COUNT;
+
+/** Checks nesting and the count of arrays and objects first, because `JSON.parse` has no limits and cannot stop. */
+export async function parseJson(bytes: Uint8Array, onProgress: ProgressCallback): Promise<unknown> {
+  const chunks: string[] = [];
+  let depth = 0;
+  let containerCount = 0;
+  let isInString = false;
+  let isEscaped = false;
+
+  function openContainer(): void {
+    if (++depth > MAX_NESTING_DEPTH) throw new FileError('tooDeep', MAX_NESTING_DEPTH);
+    if (++containerCount > MAX_CONTAINER_COUNT) throw new FileError('tooManyPoints', MAX_POINT_COUNT);
+  }
+
+  function scanChunk(chunk: string): void {
+    chunks.push(chunk);
+    for (let index = 0; index < chunk.length; index++) {
+      const character = chunk[index];
+      if (isEscaped) isEscaped = false;
+      else if (character === '"') isInString = !isInString;
+      else if (isInString) isEscaped = character === '\\';
+      else if (character === '[' || character === '{') openContainer();
+      else if (character === ']' || character === '}') depth--;
+    }
+  }
+
+  await decodeTextChunks(bytes, scanChunk, onProgress);
+  try {
+    return JSON.parse(chunks.join(''));
+  } catch (error) {
+    throw new FileError(depth > 0 ? 'truncated' : 'damaged', String(error));
+  }
+}
