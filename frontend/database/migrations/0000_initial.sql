@@ -54,6 +54,30 @@ CREATE TABLE `track_points` (
 	FOREIGN KEY (`activity_key`) REFERENCES `activities`(`key`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `offline_packs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`source_id` text NOT NULL,
+	`source_name` text NOT NULL,
+	`attribution` text NOT NULL,
+	`tile_size` integer NOT NULL,
+	`featured` integer NOT NULL,
+	`bbox` text NOT NULL,
+	`min_zoom` integer NOT NULL,
+	`max_zoom` integer NOT NULL,
+	`tile_ranges` text NOT NULL,
+	`elevation_ranges` text NOT NULL,
+	`tile_count` integer NOT NULL,
+	`stored_tile_count` integer NOT NULL,
+	`absent_tile_count` integer NOT NULL,
+	`bytes` integer NOT NULL,
+	`route_id` text,
+	`state` text NOT NULL,
+	`failure` text,
+	`created_at_ms` integer NOT NULL,
+	`is_hidden` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `route_chunks` (
 	`route_id` text NOT NULL,
 	`chunk_index` integer NOT NULL,
