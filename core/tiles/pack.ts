@@ -4,24 +4,21 @@ import type { TileRange, ZoomRange } from './types';
 export const MAX_PACK_TILE_COUNT = 50_000;
 export const PACK_ZOOM_LIMITS: ZoomRange = { minZoom: 10, maxZoom: 16 };
 
-export const PACK_STATES = ['queued', 'downloading', 'paused', 'done', 'failed'] as const;
-export type PackState = (typeof PACK_STATES)[number];
+export type PackState = 'queued' | 'downloading' | 'paused' | 'done' | 'failed';
 
-export const PACK_FAILURES = [
-  'timeout',
-  'network',
-  'serverError',
-  'rateLimited',
-  'refused',
-  'notAnImage',
-  'missingTiles',
-  'identicalTiles',
-  'noTiles',
-  'diskFull',
-  'writeFailed',
-  'sourceRemoved',
-] as const;
-export type PackFailure = (typeof PACK_FAILURES)[number];
+export type PackFailure =
+  | 'timeout'
+  | 'network'
+  | 'serverError'
+  | 'rateLimited'
+  | 'refused'
+  | 'notAnImage'
+  | 'missingTiles'
+  | 'identicalTiles'
+  | 'noTiles'
+  | 'diskFull'
+  | 'writeFailed'
+  | 'sourceRemoved';
 
 export interface PackProgress {
   storedTileCount: number;
@@ -57,11 +54,6 @@ export interface OfflinePack extends ZoomRange, PackProgress {
 
 export function isPackLocked(pack: OfflinePack, subscriptionActive: boolean): boolean {
   return pack.featured && !subscriptionActive;
-}
-
-/** True if the map may draw the pack. An unfinished pack shows the tiles that it has. */
-export function isPackDrawable(pack: OfflinePack, subscriptionActive: boolean): boolean {
-  return pack.storedTileCount > 0 && !isPackLocked(pack, subscriptionActive);
 }
 
 export function isPackPending(pack: OfflinePack): boolean {

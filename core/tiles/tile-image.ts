@@ -1,3 +1,6 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { imageDimensionsFromData } from 'image-dimensions';
+
 export const TILE_SIZES = [256, 512, 1024];
 export const MAX_TILE_BYTE_COUNT = 4_000_000;
 
@@ -30,4 +33,14 @@ export function detectTileFormat(bytes: Uint8Array): TileImageFormat | null {
   if (!hasBytesAt(bytes, 0, RIFF_SIGNATURE) || !hasBytesAt(bytes, RIFF_HEADER_BYTE_COUNT, WEBP_FORM_TYPE)) return null;
   const payloadByteCount = new DataView(bytes.buffer, bytes.byteOffset).getUint32(RIFF_SIGNATURE.length, true);
   return bytes.length >= RIFF_HEADER_BYTE_COUNT + payloadByteCount ? 'webp' : null;
+}
+
+/** Returns null unless the image is a square with one of `TILE_SIZES`. */
+export function readTileSize(bytes: Uint8Array): number | null {
+  const { width = 0, height = 0 } = imageDimensionsFromData(bytes) ?? {};
+  return width === height && TILE_SIZES.includes(width) ? width : null;
+}
+
+export function toTileDataUri(bytes: Uint8Array): string {
+  return `data:image/${detectTileFormat(bytes)};base64,${toBase64(bytes)}`;
 }

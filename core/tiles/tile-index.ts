@@ -1,6 +1,8 @@
 import type { TileAddress, TileRange } from './types';
 
-type ColumnIndex = Map<number, TileRange[]>;
+export type TileColumn = Pick<TileAddress, 'z' | 'x'>;
+
+type ColumnIndex = Map<number, TileColumn & { ranges: TileRange[] }>;
 
 const columnIndexes = new WeakMap<readonly TileRange[], ColumnIndex>();
 
@@ -14,18 +16,35 @@ function buildColumnIndex(ranges: readonly TileRange[]): ColumnIndex {
   for (const range of ranges) {
     for (let x = range.minX; x <= range.maxX; x++) {
       const key = getColumnKey(range.z, x);
-      index.set(key, [...(index.get(key) ?? []), range]);
+      const column = index.get(key) ?? { z: range.z, x, ranges: [] };
+      column.ranges.push(range);
+      index.set(key, column);
     }
   }
   return index;
 }
 
 /** A corridor has thousands of ranges, so the first call indexes `ranges`, which must not be mutated afterwards. */
+function getColumnIndex(ranges: readonly TileRange[]): ColumnIndex {
+  const index = columnIndexes.get(ranges) ?? buildColumnIndex(ranges);
+  columnIndexes.set(ranges, index);
+  return index;
+}
+
 export function containsTile(ranges: readonly TileRange[], { z, x, y }: TileAddress): boolean {
-  let index = columnIndexes.get(ranges);
-  if (!index) {
-    index = buildColumnIndex(ranges);
-    columnIndexes.set(ranges, index);
-  }
-  return index.get(getColumnKey(z, x))?.some((range) => y >= range.minY && y <= range.maxY) ?? false;
+  const column = getColumnIndex(ranges).get(getColumnKey(z, x));
+  return column?.ranges.some((range) => y >= range.minY && y <= range.maxY) ?? false;
+}
+
+export function containsColumn(ranges: readonly TileRange[], { z, x }: TileColumn): boolean {
+  return getColumnIndex(ranges).has(getColumnKey(z, x));
+}
+
+export function listColumns(ranges: readonly TileRange[]): TileColumn[] {
+  return Array.from(getColumnIndex(ranges).values(), ({ z, x }) => ({ z, x }));
+}
+
+/** A safe integer that is unique up to zoom 26. */
+export function getTileKey({ z, x, y }: TileAddress): number {
+  return getColumnKey(z, x) * 2 ** z + y;
 }

@@ -1,13 +1,13 @@
 import type { BoundingBox, LatLon } from '../geo/types';
 import { intersectsBox } from './bounds';
 import { findMaxZoomAt, getMaxZoom, isSourceLocked } from './map-source';
-import { isPackDrawable, type OfflinePack } from './pack';
+import { isPackLocked, type OfflinePack } from './pack';
 import { containsTile } from './tile-index';
 import { getTileAt } from './tile-range';
 import type { MapSource } from './types';
 
 export interface TileLayerDescriptor {
-  /** Changes whenever any other field changes. */
+  /** Changes whenever any other field or the stored tiles change. */
   id: string;
   kind: 'pack' | 'online';
   sourceId: string;
@@ -30,8 +30,12 @@ export interface TileLayerInput {
 
 const SELECTED_SOURCE_PRIORITY = 100;
 
-function createDescriptor(fields: Omit<TileLayerDescriptor, 'id'>, urlTemplate = ''): TileLayerDescriptor {
-  return { ...fields, id: [...Object.values(fields), urlTemplate].join('|') };
+/** A new `contentVersion` makes the map reload the layer, including the tiles that it has cached as missing. */
+function createDescriptor(
+  fields: Omit<TileLayerDescriptor, 'id'>,
+  contentVersion: string | number,
+): TileLayerDescriptor {
+  return { ...fields, id: [...Object.values(fields), contentVersion].join('|') };
 }
 
 function buildOnlineLayer({ viewport, selectedSource, defaultSource, subscriptionActive }: TileLayerInput) {
@@ -56,16 +60,23 @@ function computePackPriority(pack: OfflinePack, { viewport, selectedSource }: Ti
 /** Packs of one source share a directory, so they need only one layer for each distinct `maxZoom`. */
 function buildPackLayers(input: TileLayerInput): TileLayerDescriptor[] {
   const visiblePacks = input.packs
-    .filter((pack) => isPackDrawable(pack, input.subscriptionActive) && intersectsBox(pack.bbox, input.viewport.bounds))
+    .filter((pack) => !isPackLocked(pack, input.subscriptionActive) && intersectsBox(pack.bbox, input.viewport.bounds))
     .map((pack) => ({ ...pack, priority: computePackPriority(pack, input) }))
     .sort((first, second) => first.priority - second.priority || first.maxZoom - second.maxZoom);
+  const settledTileCount = input.packs.reduce(
+    (count, pack) => count + (pack.state === 'downloading' ? 0 : pack.storedTileCount),
+    0,
+  );
   const layers = new Map<string, TileLayerDescriptor>();
   for (const { sourceId, minZoom: packMinZoom, maxZoom: maxNativeZoom, tileSize, attribution } of visiblePacks) {
     const key = `${sourceId}/${maxNativeZoom}`;
     const minZoom = Math.min(packMinZoom, layers.get(key)?.minZoom ?? Infinity);
     // Reinsertion moves the layer to the position of its pack with the highest priority.
     layers.delete(key);
-    layers.set(key, createDescriptor({ kind: 'pack', sourceId, minZoom, maxNativeZoom, tileSize, attribution }));
+    layers.set(
+      key,
+      createDescriptor({ kind: 'pack', sourceId, minZoom, maxNativeZoom, tileSize, attribution }, settledTileCount),
+    );
   }
   return [...layers.values()];
 }

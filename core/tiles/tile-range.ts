@@ -1,4 +1,4 @@
-import { projectMercator } from '../geo/mercator';
+import { projectMercator, unprojectMercator } from '../geo/mercator';
 import type { BoundingBox, LatLon } from '../geo/types';
 import { clampNumber } from '../math/number';
 import { splitAtAntimeridian } from './bounds';
@@ -69,4 +69,36 @@ export function clipRanges(ranges: readonly TileRange[], masks: readonly TileRan
     remaining = splits.flatMap((split) => split.outside);
     return splits.flatMap((split) => split.inside);
   });
+}
+
+/** Joins ranges of one column that overlap or touch. The result is disjoint and ordered by zoom, column and row. */
+export function mergeColumnRanges(columnRanges: readonly TileRange[]): TileRange[] {
+  const sorted = [...columnRanges].sort(
+    (first, second) => first.z - second.z || first.minX - second.minX || first.minY - second.minY,
+  );
+  const merged: TileRange[] = [];
+  for (const range of sorted) {
+    const last = merged[merged.length - 1];
+    if (last?.z === range.z && last.minX === range.minX && range.minY <= last.maxY + 1) {
+      last.maxY = Math.max(last.maxY, range.maxY);
+    } else {
+      merged.push({ ...range });
+    }
+  }
+  return merged;
+}
+
+/** `ranges` must not be empty. */
+export function computeRangeBounds(ranges: readonly TileRange[]): BoundingBox {
+  const minimum = { x: 1, y: 1 };
+  const maximum = { x: 0, y: 0 };
+  for (const { z, minX, maxX, minY, maxY } of ranges) {
+    minimum.x = Math.min(minimum.x, minX / 2 ** z);
+    minimum.y = Math.min(minimum.y, minY / 2 ** z);
+    maximum.x = Math.max(maximum.x, (maxX + 1) / 2 ** z);
+    maximum.y = Math.max(maximum.y, (maxY + 1) / 2 ** z);
+  }
+  const northWest = unprojectMercator(minimum);
+  const southEast = unprojectMercator(maximum);
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
 }

@@ -48,6 +48,14 @@ export function createKeyValueFileStorage(backend: FileBackend): FileStorage {
       const paths = await listDescendants(directory);
       return [...new Set(paths.map((path) => path.slice(directory.length + 1).replace(/\/.*/, '')))];
     },
+    async listFileSizes(directory) {
+      const sizes = new Map<string, number>();
+      for (const path of await listDescendants(directory)) {
+        const name = path.slice(directory.length + 1);
+        if (!name.includes('/')) sizes.set(name, countBytes((await backend.getChunks(path)) ?? []));
+      }
+      return sizes;
+    },
     deleteFile: (path) => backend.deletePaths([path]),
     deleteDirectory: async (directory) => backend.deletePaths(await listDescendants(directory)),
     getFreeByteCount: async () => null,

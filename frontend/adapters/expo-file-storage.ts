@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileStorage, StoragePath } from '../services/file-storage';
 
@@ -19,6 +19,13 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
+/** Android's `write` ignores the count that the system call returns, which is short on a nearly full disk. */
+function assertByteCount(file: File, expectedByteCount: number): void {
+  if (file.size !== expectedByteCount) {
+    throw new Error(`ENOSPC: ${file.name} must have ${expectedByteCount} bytes after the write, got ${file.size}`);
+  }
+}
+
 export function createExpoFileStorage(): FileStorage {
   return {
     getUri: (path) => Paths.join(...resolvePath(path)),
@@ -36,16 +43,29 @@ export function createExpoFileStorage(): FileStorage {
       // The write and the move are synchronous, so all calls can share one temporary name.
       const temporaryFile = getFile('cache/partial-write');
       temporaryFile.write(bytes);
+      assertByteCount(temporaryFile, bytes.length);
       temporaryFile.moveSync(file, { overwrite: true });
     },
     async appendToFile(path, bytes) {
       const file = getFile(path);
       createParentDirectory(file);
-      file.write(bytes, { append: file.exists });
+      if (!file.exists) file.create();
+      // On iOS, `write` with `append` raises an Objective-C exception on a full disk. A handle throws an error.
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
     },
     async listDirectory(path) {
       const directory = getDirectory(path);
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+    async listFileSizes(path) {
+      const directory = getDirectory(path);
+      const files = directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+      return new Map(files.map((file) => [file.name, file.size]));
     },
     async deleteFile(path) {
       const file = getFile(path);

@@ -14,6 +14,8 @@ export interface FileStorage {
   appendToFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
   /** Returns the names of the direct children; none if the directory does not exist. */
   listDirectory(path: StoragePath): Promise<string[]>;
+  /** Returns the byte count of each direct child file by its name; none if the directory does not exist. */
+  listFileSizes(path: StoragePath): Promise<Map<string, number>>;
   /** Does nothing if the file does not exist. */
   deleteFile(path: StoragePath): Promise<void>;
   /** Recursive, and synchronous on a phone. Does nothing if the directory does not exist. */

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createStoredValue } from '../../database/stored-value';
 import type { FeatureContext } from '../feature-context';
+import { createSourcePreviews } from './source-previews';
 
 interface MapSourcesState {
   customSources: readonly CustomSource[];
@@ -18,6 +19,7 @@ export async function createMapSourcesController({ services, database, settings 
   const catalog = services.tileCatalog;
   const [defaultSource] = catalog.sources;
   const storedSources = createStoredValue<readonly CustomSource[]>(database, 'customMapSources');
+  const previews = createSourcePreviews(services);
   const enqueueUpdate = pLimit(1);
 
   function buildState(customSources: readonly CustomSource[]): MapSourcesState {
@@ -50,6 +52,23 @@ export async function createMapSourcesController({ services, database, settings 
     return source && !isSourceLocked(source, subscriptionActive) ? source : defaultSource;
   }
 
+  function selectSource(sourceId: string): Promise<void> {
+    return settings.updateSettings({ mapSourceId: sourceId });
+  }
+
+  /** Resolves to the id of the new source. */
+  async function addCustomSource(fields: Omit<CustomSource, 'id'>): Promise<string> {
+    const source = customSourceSchema.parse({ ...fields, id: services.generateId() });
+    await updateCustomSources((current) => [...current, source]);
+    return source.id;
+  }
+
+  /** The packs of the source stay. */
+  async function deleteCustomSource(sourceId: string): Promise<void> {
+    await updateCustomSources((current) => current.filter((source) => source.id !== sourceId));
+    await previews.deleteThumbnail(sourceId);
+  }
+
   /** Adds the sources of a backup, except those whose id exists. Rejects and adds none if one is invalid. */
   async function restoreCustomSources(candidates: readonly unknown[]): Promise<void> {
     const restored = customSourceSchema.array().parse(candidates);
@@ -61,7 +80,21 @@ export async function createMapSourcesController({ services, database, settings 
   async function wipeData(): Promise<void> {
     await enqueueUpdate(storedSources.deleteValue);
     store.setState(buildState([]));
+    await previews.deleteAllThumbnails();
   }
 
-  return { store, defaultSource, findSource, getSelectedSource, listCustomSources, restoreCustomSources, wipeData };
+  return {
+    store,
+    defaultSource,
+    findSource,
+    getSelectedSource,
+    selectSource,
+    listCustomSources,
+    addCustomSource,
+    deleteCustomSource,
+    restoreCustomSources,
+    loadThumbnailUri: previews.loadThumbnailUri,
+    fetchPreview: previews.fetchPreview,
+    wipeData,
+  };
 }

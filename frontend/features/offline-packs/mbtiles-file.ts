@@ -1,0 +1,91 @@
+import { convertHtmlToText } from '@tarnway/core/tiles/attribution';
+import { MAX_PACK_TILE_COUNT } from '@tarnway/core/tiles/pack';
+import { MAX_NAME_LENGTH } from '@tarnway/core/text/name';
+import { detectTileFormat, MAX_TILE_BYTE_COUNT } from '@tarnway/core/tiles/tile-image';
+import { mergeColumnRanges } from '@tarnway/core/tiles/tile-range';
+import type { TileAddress, TileRange } from '@tarnway/core/tiles/types';
+import { t } from 'i18next';
+import { z as zod } from 'zod';
+import type { offlinePacks } from '../../i18n/en/offline-packs';
+import type { PickedFile } from '../../services/file-picker';
+import type { MbtilesReader } from '../../services/mbtiles-reader';
+import type { SqlValue } from '../../services/sql-driver';
+import { UserError } from '../errors/user-error';
+
+const SQLITE_HEADER = 'SQLite format 3\0';
+const MAX_ZOOM = 22;
+const VECTOR_FORMAT_PATTERN = /pbf|mvt|mlt|vector/i;
+
+const addressRowSchema = zod
+  .tuple([zod.int().min(0).max(MAX_ZOOM), zod.int().min(0), zod.int().min(0)])
+  .refine(([zoom, column, row]) => column < 2 ** zoom && row < 2 ** zoom);
+
+export function createImportError(code: keyof typeof offlinePacks.import.errors, cause?: unknown): UserError {
+  return new UserError(t(`offlinePacks.import.errors.${code}`), { cause });
+}
+
+/** MBTiles counts rows from the south. The conversion is its own inverse. */
+function flipRow(z: number, row: number): number {
+  return 2 ** z - 1 - row;
+}
+
+/** Vector tiles are stored with gzip compression. */
+function isGzip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+export type MbtilesFile = Awaited<ReturnType<typeof openMbtilesFile>>;
+
+/** Every function rejects with a `UserError` that names what is wrong with the file. */
+export async function openMbtilesFile(reader: MbtilesReader, file: PickedFile) {
+  const header = await file.readBytes(0, SQLITE_HEADER.length);
+  if (String.fromCharCode(...header) !== SQLITE_HEADER) throw createImportError('notMbtiles');
+  const database = await reader.openDatabase(file);
+
+  function queryRows(sql: string, parameters?: SqlValue[]): Promise<SqlValue[][]> {
+    return database.executeSql(sql, parameters).catch((cause) => Promise.reject(createImportError('damaged', cause)));
+  }
+
+  async function hasTable(name: string): Promise<boolean> {
+    return (await queryRows('SELECT 1 FROM sqlite_master WHERE lower(name) = ?', [name])).length > 0;
+  }
+
+  async function readMetadata(name: 'name' | 'format' | 'attribution'): Promise<string> {
+    if (!(await hasTable('metadata'))) return '';
+    const [row] = await queryRows('SELECT substr(CAST(value AS TEXT), 1, 2000) FROM metadata WHERE name = ? LIMIT 1', [
+      name,
+    ]);
+    const value = String(row?.[0] ?? '');
+    return (name === 'attribution' ? convertHtmlToText(value) : value).trim().slice(0, MAX_NAME_LENGTH);
+  }
+
+  /** Resolves to at least one range. */
+  async function readTileRanges(): Promise<[TileRange, ...TileRange[]]> {
+    if (!(await hasTable('tiles'))) throw createImportError('notMbtiles');
+    if (VECTOR_FORMAT_PATTERN.test(await readMetadata('format'))) throw createImportError('vector');
+    const rows = await queryRows(
+      `SELECT zoom_level, tile_column, tile_row FROM tiles LIMIT ${MAX_PACK_TILE_COUNT + 1}`,
+    );
+    if (rows.length > MAX_PACK_TILE_COUNT) throw createImportError('tooManyTiles');
+    const { data: addresses, error } = addressRowSchema.array().safeParse(rows);
+    if (error) throw createImportError('damaged', error);
+    const [firstRange, ...otherRanges] = mergeColumnRanges(
+      addresses.map(([z, x, row]) => ({ z, minX: x, maxX: x, minY: flipRow(z, row), maxY: flipRow(z, row) })),
+    );
+    if (!firstRange) throw createImportError('empty');
+    return [firstRange, ...otherRanges];
+  }
+
+  async function readTile({ z, x, y }: TileAddress): Promise<Uint8Array> {
+    const [row] = await queryRows(
+      'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ? AND length(tile_data) <= ? LIMIT 1',
+      [z, x, flipRow(z, y), MAX_TILE_BYTE_COUNT],
+    );
+    const bytes = row?.[0];
+    if (!(bytes instanceof Uint8Array)) throw createImportError('damaged');
+    if (!detectTileFormat(bytes)) throw createImportError(isGzip(bytes) ? 'vector' : 'damaged');
+    return bytes;
+  }
+
+  return { readMetadata, readTileRanges, readTile, closeFile: database.closeDatabase };
+}

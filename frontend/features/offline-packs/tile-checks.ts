@@ -1,0 +1,49 @@
+import { containsTile, getTileKey } from '@tarnway/core/tiles/tile-index';
+import { iterateTiles } from '@tarnway/core/tiles/tile-range';
+import type { TileAddress, TileRange } from '@tarnway/core/tiles/types';
+import type { FileStorage } from '../../services/file-storage';
+import { getTilePath } from './pack-tile-source';
+import type { TileSet } from './tile-files';
+
+function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  return first.length === second.length && first.every((byte, index) => byte === second[index]);
+}
+
+/** Returns the image if two or more tiles are stored and all are equal, as with a blank or "blocked" image. */
+export async function findRepeatedImage(fileStorage: FileStorage, { sourceId, ranges }: TileSet) {
+  let firstImage: Uint8Array | null = null;
+  let imageCount = 0;
+  for (const tile of iterateTiles(ranges)) {
+    const image = await fileStorage.readFile(getTilePath(sourceId, tile));
+    if (!image) continue;
+    if (firstImage && !areBytesEqual(firstImage, image)) return null;
+    firstImage = image;
+    imageCount++;
+  }
+  return imageCount > 1 ? firstImage : null;
+}
+
+/** Deletes each tile that equals `image`, unless `isKept` returns true for it. */
+export async function deleteImageCopies(
+  fileStorage: FileStorage,
+  { sourceId, ranges }: TileSet,
+  image: Uint8Array,
+  isKept: (tile: TileAddress) => boolean,
+): Promise<void> {
+  for (const tile of iterateTiles(ranges)) {
+    const path = getTilePath(sourceId, tile);
+    const storedImage = isKept(tile) ? null : await fileStorage.readFile(path);
+    if (storedImage && areBytesEqual(storedImage, image)) await fileStorage.deleteFile(path);
+  }
+}
+
+/** An absent tile with a real tile on each of its four sides is a server fault, not the edge of the coverage. */
+export function hasEnclosedTile(absentTiles: readonly TileAddress[], ranges: readonly TileRange[]): boolean {
+  const absentKeys = new Set(absentTiles.map(getTileKey));
+  const isPresent = (z: number, x: number, y: number) =>
+    containsTile(ranges, { z, x, y }) && !absentKeys.has(getTileKey({ z, x, y }));
+  return absentTiles.some(
+    ({ z, x, y }) =>
+      isPresent(z, x - 1, y) && isPresent(z, x + 1, y) && isPresent(z, x, y - 1) && isPresent(z, x, y + 1),
+  );
+}
