@@ -1,7 +1,11 @@
 /** Runs each `*.phone.test` file once per phone platform. Vitest runs all other unit tests. */
 function createPlatformProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const babelOptions = { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } };
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -3,24 +3,35 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import { fontFamilies, MAX_FONT_SCALE, radius, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
-import { Column, Row } from './Flex';
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
+import { Column } from './Flex';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string | null;
+  /** Marks the field without a message, for an error that several fields share. */
+  isInvalid?: boolean;
   hint?: string;
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, accessory, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  isInvalid = !!error,
+  hint,
+  accessory,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const { colors, tones, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
-      <View style={[styles.field, isFocused && styles.focusedField, !!error && styles.invalidField]}>
+      <View style={[styles.field, isFocused && styles.focusedField, isInvalid && styles.invalidField]}>
         <AppText aria-hidden variant="caption" tone="neutral" numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -43,14 +54,7 @@ export function TextField({ label, error, hint, accessory, onFocus, onBlur, ...i
         />
         {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
-      {error ? (
-        <Row role="alert" gap="xs" align="flex-start" style={styles.note}>
-          <Icon name="alert-circle" size={16} tone="danger" />
-          <AppText variant="caption" tone="danger" style={styles.errorText}>
-            {error}
-          </AppText>
-        </Row>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <AppText variant="caption" tone="neutral" style={styles.note}>
           {hint}
@@ -90,5 +94,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   multilineInput: { minHeight: 96, textAlignVertical: 'top', fontFamily: fontFamilies.regular },
   accessory: { paddingRight: spacing.sm },
   note: { paddingHorizontal: spacing.xs },
-  errorText: { flex: 1 },
 }));
