@@ -9,6 +9,12 @@ export interface MapViewport extends MapCamera {
   bounds: BoundingBox;
 }
 
+export const DEFAULT_LINE_WIDTH = 4;
+/** A casing is this much wider than its line. */
+export const CASING_WIDTH = 3;
+export const DASH_PATTERN = [6, 6];
+export const POLYGON_STROKE_WIDTH = 1.5;
+
 /** A line is redrawn only when its object identity changes. */
 export interface MapLine {
   id: string;
@@ -46,8 +52,14 @@ export interface MapOverlay {
   markers?: readonly MapMarker[];
 }
 
+/** An omitted field keeps its value. A move that has `zoom` turns the map north up and ignores `headingDeg`. */
+export interface CameraMove extends Partial<MapCamera> {
+  /** The bearing at the top of the map. */
+  headingDeg?: number;
+}
+
 export interface MapViewHandle {
-  moveCamera(camera: Partial<MapCamera> & { headingDeg?: number }): void;
+  moveCamera(move: CameraMove): void;
 }
 
 /** The map only draws. It fills its parent. */
@@ -58,8 +70,8 @@ export interface MapViewProps extends Required<MapOverlay> {
   /** Bottom first, above the blank grid that the map draws itself. */
   tileLayers: readonly TileLayer[];
   isInteractive: boolean;
-  /** Called once the map is ready, and after each camera movement. */
-  onViewportChange?(viewport: MapViewport): void;
+  /** Called after each camera movement. */
+  onCameraChange(camera: MapCamera): void;
   onUserPan?(): void;
   onPress?(position: LatLon): void;
   onLongPress?(position: LatLon): void;

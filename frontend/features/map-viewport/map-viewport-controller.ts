@@ -12,14 +12,17 @@ export interface MapViewportState {
   camera: MapCamera;
   /** True while the home map stays centered on the user's position. */
   isFollowing: boolean;
-  /** An area that the home map has yet to frame. */
-  requestedBounds: BoundingBox | null;
+  /** The bearing at the top of the home map. */
+  headingDeg: number;
+  /** The area that the home map frames, until the user pans or recenters. */
+  framedBounds: BoundingBox | null;
 }
 
 const INITIAL_STATE: MapViewportState = {
   camera: { center: { lat: 46.5, lon: 8.5 }, zoom: 4 },
   isFollowing: true,
-  requestedBounds: null,
+  headingDeg: 0,
+  framedBounds: null,
 };
 
 export type MapViewportController = Awaited<ReturnType<typeof createMapViewportController>>;
@@ -46,7 +49,7 @@ export async function createMapViewportController({ database, scheduler, deviceS
 
   /** Makes the home map frame `bounds`. The caller navigates to the Map tab. */
   function showBounds(bounds: BoundingBox): void {
-    store.setState({ requestedBounds: bounds, isFollowing: false });
+    store.setState({ framedBounds: bounds, isFollowing: false, headingDeg: 0 });
   }
 
   async function wipeData(): Promise<void> {
@@ -61,9 +64,9 @@ export async function createMapViewportController({ database, scheduler, deviceS
     store,
     showBounds,
     showPosition: ({ lat, lon }: LatLon) => showBounds([lon, lat, lon, lat]),
-    clearRequestedBounds: () => store.setState({ requestedBounds: null }),
+    setHeading: (headingDeg: number) => store.setState({ headingDeg }),
     setCamera: ({ center, zoom }: MapCamera) => store.setState({ camera: { center, zoom } }),
-    setFollowing: (isFollowing: boolean) => store.setState({ isFollowing }),
+    setFollowing: (isFollowing: boolean) => store.setState({ isFollowing, framedBounds: null }),
     wipeData,
   };
 }

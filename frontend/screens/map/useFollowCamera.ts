@@ -1,0 +1,41 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import type { MapViewHandle } from '../../services/map-view';
+
+/** Following that starts below `MIN_FOLLOW_ZOOM` zooms in to `FOLLOW_ZOOM`. */
+const MIN_FOLLOW_ZOOM = 13;
+const FOLLOW_ZOOM = 14;
+
+/** Keeps the map centered on the user while follow mode is on, and in course-up mode turns it with the course. */
+export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapReady: boolean): void {
+  const { location, mapViewport } = useRuntime();
+  const [orientation] = useSetting('mapOrientation');
+  const isFollowing = useStoreValue(mapViewport.store, (state) => state.isFollowing);
+  const { fix, courseDeg } = useStoreValue(location.store, (state) => ({
+    fix: state.fix,
+    courseDeg: state.headingDeg,
+  }));
+  const hasCenteredRef = useRef(false);
+
+  useEffect(() => {
+    if (orientation !== 'northUp' || mapViewport.store.getState().headingDeg === 0) return;
+    mapRef.current?.moveCamera({ headingDeg: 0 });
+    mapViewport.setHeading(0);
+  }, [mapRef, mapViewport, orientation]);
+
+  useEffect(() => {
+    if (!isFollowing || !fix || !isMapReady) {
+      hasCenteredRef.current = false;
+      return;
+    }
+    const needsZoom = !hasCenteredRef.current && mapViewport.store.getState().camera.zoom < MIN_FOLLOW_ZOOM;
+    // A later fix can interrupt the zoom animation, so centering is complete only once the map reports the zoom.
+    hasCenteredRef.current = !needsZoom;
+    const headingDeg = orientation === 'courseUp' && !needsZoom ? (courseDeg ?? 0) : 0;
+    const center = { lat: fix.lat, lon: fix.lon };
+    mapRef.current?.moveCamera(needsZoom ? { center, zoom: FOLLOW_ZOOM } : { center, headingDeg });
+    mapViewport.setHeading(headingDeg);
+  }, [mapRef, mapViewport, isMapReady, isFollowing, fix, courseDeg, orientation]);
+}
