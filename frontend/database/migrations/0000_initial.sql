@@ -124,3 +124,13 @@ CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`activity_id` text NOT NULL,
+	`site` text NOT NULL,
+	`state` text NOT NULL,
+	`remote_id` text,
+	`error` text,
+	PRIMARY KEY(`activity_id`, `site`),
+	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE cascade
+);
