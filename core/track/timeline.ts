@@ -1,4 +1,4 @@
-import { normalizeSignedDeg } from '../geo/angle';
+import { interpolatePosition } from '../geo/interpolate-position';
 import type { Coordinate, LatLon } from '../geo/types';
 import { interpolateLinear } from '../math/number';
 import { findNeighbors } from './series';
@@ -36,8 +36,7 @@ export function findTimelinePosition(
   return {
     elapsedS: interpolateLinear(start.elapsedS, end.elapsedS, ratio),
     distanceM: interpolateLinear(start.distanceM, end.distanceM, ratio),
-    lat: interpolateLinear(start.lat, end.lat, ratio),
-    lon: normalizeSignedDeg(start.lon + ratio * normalizeSignedDeg(end.lon - start.lon)),
+    ...interpolatePosition(start, end, ratio),
     segmentIndex: start.segmentIndex,
   };
 }

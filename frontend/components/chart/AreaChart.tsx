@@ -11,6 +11,7 @@ import {
   computeYDomain,
   listXTicks,
   listYTicks,
+  PLOT_PADDING,
   X_AXIS_HEIGHT,
   Y_AXIS_WIDTH,
   type ChartAxis,
@@ -19,9 +20,6 @@ import {
 import { ChartArea, ChartAxes, ChartDot, type Plot } from './ChartLayers';
 
 export type { ChartAxis };
-
-/** Leaves room for a dot at the edge of the series. */
-export const PLOT_PADDING = 7;
 
 export interface AreaChartProps {
   /** Ascending in x, in SI units, already downsampled. */

@@ -5,6 +5,8 @@ import { formatNumber } from '../../i18n/formatter';
 
 export const Y_AXIS_WIDTH = 42;
 export const X_AXIS_HEIGHT = 20;
+/** Leaves room for a dot at the edge of the series. */
+export const PLOT_PADDING = 7;
 
 const MIN_X_TICK_SPACING = 64;
 const MIN_Y_TICK_SPACING = 26;

@@ -1,3 +1,4 @@
+import { scaleProgress } from '@tarnway/core/formats/progress';
 import type { FilePoint, ProgressCallback } from '@tarnway/core/formats/types';
 import type { SensorValues, TrackPoint } from '@tarnway/core/track/types';
 import { t } from 'i18next';
@@ -52,5 +53,5 @@ export async function stageImportedActivity(
     activity = await trackRepository.appendToTrack(activity, { points: page, samples: hasSensors ? page : [] });
     await onProgress((startIndex + page.length) / points.length / 2);
   }
-  await createSummaryWriter(repositories).summarizeActivity(activity, {}, (fraction) => onProgress((1 + fraction) / 2));
+  await createSummaryWriter(repositories).summarizeActivity(activity, {}, scaleProgress(onProgress, 0.5, 1));
 }
