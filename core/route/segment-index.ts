@@ -28,7 +28,7 @@ export interface RouteProjection extends RoutePosition {
   offsetM: number;
 }
 
-const EDGES_PER_GROUP = 16;
+export const EDGES_PER_GROUP = 16;
 /** Bounds the work of a query, whatever the size of the route. */
 const MAX_GROUP_COUNT = 24;
 const NEAR_RADIUS_M = 60;

@@ -1,5 +1,27 @@
 export const alerts = {
+  channels: { alerts: 'Trail alerts', warnings: 'Recording or navigation stopped' },
   spoken: {
     split: { metric: 'Kilometer {{splitNumber}}, {{duration}}', imperial: 'Mile {{splitNumber}}, {{duration}}' },
+    meters_one: '{{count}} meter',
+    meters_other: '{{count}} meters',
+    kilometers_one: '{{count}} kilometer',
+    kilometers_other: '{{count}} kilometers',
+    feet_one: '{{count}} foot',
+    feet_other: '{{count}} feet',
+    miles_one: '{{count}} mile',
+    miles_other: '{{count}} miles',
+  },
+  settings: {
+    title: 'Navigation alerts',
+    subtitle: 'While you follow a route',
+    offRouteM: 'Off-route distance',
+    poiRadiusM: 'Waypoint radius',
+    isAlertSoundEnabled: 'Sound',
+    isAlertVibrationEnabled: 'Vibration',
+    isSpeechEnabled: 'Spoken alerts',
+    isKeepScreenOnEnabled: 'Keep screen on',
+    test: 'Test',
+    testHint: 'Uses media volume, also on silent',
+    testTitles: { offRoute: 'Off-route alert', onRoute: 'Back-on-route alert', waypoint: 'Waypoint alert' },
   },
 } as const;

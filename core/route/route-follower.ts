@@ -1,0 +1,143 @@
+import { computeBearingDeg, computeDistanceM } from '../geo/sphere';
+import type { LatLon } from '../geo/types';
+import { findLastIndexAtMost } from '../math/sorted-search';
+import type { Fix } from '../track/types';
+import { applyOffRouteRule, isOffRoute, ON_ROUTE_STATE, type OffRouteState } from './off-route-rule';
+import { createMatcherState, matchProgress, type MatcherState } from './progress-matcher';
+import {
+  getEdgePosition,
+  getRoutePosition,
+  projectOntoRoute,
+  type RoutePosition,
+  type RouteProjection,
+  type SegmentIndex,
+} from './segment-index';
+
+/** A point that the user should head for, as seen from `origin`. */
+export interface GuidanceTarget {
+  /** `join`: the route has not been joined yet. `rejoin`: the user has left it. `gap`: the next segment starts there. */
+  reason: 'join' | 'rejoin' | 'gap';
+  origin: LatLon;
+  position: LatLon;
+  distanceM: number;
+  bearingDeg: number;
+}
+
+/** JSON-serializable, so that guidance continues after a restart. */
+export interface FollowerState {
+  matcher: MatcherState;
+  offRoute: OffRouteState;
+  /** The last position matched on the route. It stays there while the user is off the route. */
+  position: RoutePosition;
+  hasJoined: boolean;
+  /** False while the user may still be at the start of a route that ends where it starts. */
+  canArrive: boolean;
+  hasArrived: boolean;
+  isMovingBackward: boolean;
+}
+
+export type RouteAlert = { type: 'offRoute'; target: GuidanceTarget } | { type: 'onRoute' } | { type: 'arrival' };
+
+const ARRIVAL_RADIUS_M = 25;
+const MAX_ARRIVAL_OFFSET_M = 50;
+/** A recorded route often ends with this much GPS noise around one spot. */
+const MAX_ARRIVAL_REMAINING_M = 200;
+const DEPARTURE_M = 100;
+const BACKWARD_THRESHOLD_M = 100;
+const GAP_APPROACH_M = 50;
+/** A shorter gap, as a pause in a recording leaves, needs no directions. */
+const MIN_GAP_M = 25;
+
+export function createFollowerState(index: SegmentIndex, distanceAlongM = 0): FollowerState {
+  const endSeparationM = computeDistanceM(getEdgePosition(index, 0), getRoutePosition(index, index.lengthM));
+  return {
+    matcher: createMatcherState(distanceAlongM),
+    offRoute: ON_ROUTE_STATE,
+    position: getRoutePosition(index, distanceAlongM),
+    hasJoined: false,
+    canArrive: endSeparationM > Math.min(index.lengthM / 2, 2 * DEPARTURE_M),
+    hasArrived: false,
+    isMovingBackward: false,
+  };
+}
+
+function hasReachedEnd(index: SegmentIndex, previous: FollowerState, projection: RouteProjection): boolean {
+  const remainingM = index.lengthM - projection.distanceAlongM;
+  if (!previous.canArrive || remainingM > Math.min(MAX_ARRIVAL_REMAINING_M, index.lengthM / 2)) return false;
+  const distanceToEndM = computeDistanceM(projection, getRoutePosition(index, index.lengthM));
+  return previous.hasArrived || (distanceToEndM <= ARRIVAL_RADIUS_M && projection.offsetM <= MAX_ARRIVAL_OFFSET_M);
+}
+
+function advanceProgress(
+  index: SegmentIndex,
+  previous: FollowerState,
+  fix: Fix,
+  projections: [RouteProjection, ...RouteProjection[]],
+): FollowerState {
+  const { match, state: matcher } = matchProgress(index, previous.matcher, fix, projections);
+  const distanceFromEndsM = Math.min(match.distanceAlongM, index.lengthM - match.distanceAlongM);
+  return {
+    ...previous,
+    matcher,
+    position: match.projection,
+    hasJoined: true,
+    canArrive: previous.canArrive || distanceFromEndsM >= Math.min(DEPARTURE_M, index.lengthM / 4),
+    hasArrived: hasReachedEnd(index, previous, match.projection),
+    isMovingBackward: match.backwardM >= BACKWARD_THRESHOLD_M,
+  };
+}
+
+/** Returns the start of the next segment if `position` is at a gap, otherwise null. */
+function findGapEnd(index: SegmentIndex, position: RoutePosition): LatLon | null {
+  const { segmentStartIndexes } = index;
+  const nextStartIndex = segmentStartIndexes[findLastIndexAtMost(segmentStartIndexes, position.edgeIndex) + 1];
+  if (nextStartIndex === undefined) return null;
+  const gapEnd = getEdgePosition(index, nextStartIndex);
+  if (gapEnd.distanceAlongM - position.distanceAlongM > GAP_APPROACH_M) return null;
+  return computeDistanceM(getEdgePosition(index, nextStartIndex - 1), gapEnd) >= MIN_GAP_M ? gapEnd : null;
+}
+
+function createTarget(reason: GuidanceTarget['reason'], origin: LatLon, position: LatLon): GuidanceTarget {
+  const distanceM = computeDistanceM(origin, position);
+  return { reason, origin, position, distanceM, bearingDeg: computeBearingDeg(origin, position) };
+}
+
+function findTarget(index: SegmentIndex, state: FollowerState, fix: Fix, nearest: LatLon): GuidanceTarget {
+  if (!state.hasJoined) return createTarget('join', fix, nearest);
+  const gapEnd = findGapEnd(index, state.position);
+  return gapEnd ? createTarget('gap', fix, gapEnd) : createTarget('rejoin', fix, nearest);
+}
+
+/** In a gap, the user strays only by getting farther from the next segment than the gap is long. */
+function isStraying(target: GuidanceTarget, lastPosition: LatLon, offRouteM: number): boolean {
+  if (target.reason !== 'gap') return target.reason === 'rejoin';
+  return target.distanceM > computeDistanceM(lastPosition, target.position) + offRouteM;
+}
+
+/** Applies one accurate fix. After arrival, leaving the route raises no alert. */
+export function followRoute(
+  index: SegmentIndex,
+  previous: FollowerState,
+  fix: Fix,
+  offRouteM: number,
+): { state: FollowerState; target: GuidanceTarget | null; alerts: RouteAlert[] } {
+  const projections = projectOntoRoute(index, fix, previous.position.edgeIndex);
+  const isOutside = projections[0].offsetM > offRouteM;
+  const state = isOutside ? previous : advanceProgress(index, previous, fix, projections);
+  if (state.hasArrived) {
+    const alerts: RouteAlert[] = previous.hasArrived ? [] : [{ type: 'arrival' }];
+    return { state: { ...state, offRoute: ON_ROUTE_STATE }, target: null, alerts };
+  }
+
+  const target = findTarget(index, state, fix, projections[0]);
+  const { state: offRoute, alertType } = applyOffRouteRule(previous.offRoute, {
+    timeMs: fix.timeMs,
+    isOutside,
+    canRepeat: isStraying(target, state.position, offRouteM),
+  });
+  return {
+    state: { ...state, offRoute },
+    target: isOffRoute(offRoute) || target.reason === 'gap' ? target : null,
+    alerts: alertType ? [{ type: alertType, target }] : [],
+  };
+}
