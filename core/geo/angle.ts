@@ -16,3 +16,8 @@ export type CompassPoint = (typeof COMPASS_POINTS)[number];
 export function getCompassPoint(bearingDeg: number): CompassPoint {
   return COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? 'n';
 }
+
+/** Returns the equivalent of `angleDeg` that is nearest to `referenceDeg`, so that 359° to 1° is a step of 2°. */
+export function unwrapAngleDeg(angleDeg: number, referenceDeg: number): number {
+  return referenceDeg + normalizeSignedDeg(angleDeg - referenceDeg);
+}

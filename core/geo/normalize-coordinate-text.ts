@@ -13,6 +13,9 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[″”“ʺ]|''|SECONDS?|SEC/g, '"'],
   [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
   [/^ ?(?:COORDINATES|GPS|UTM|MGRS) ?:?/, ''],
+  // Wikipedia lists a position in several formats, separated by slashes.
+  [/^([^/]+[NS][^/NS]+[EW]) \/ .*$/, '$1'],
+  // Enclosing brackets, closing punctuation, then enclosing quotes.
   [/^[ ([{]+|[ )\]}.,;]+$/g, ''],
   [/(^|[ :=])"([^"]*\d[^"]*)"(?=$|[ ,])/g, '$1$2'],
   [new RegExp(`^${LAT_LABEL}(.+?)[ ,;]+${LON_LABEL}(.+)$`), '$1;$2'],

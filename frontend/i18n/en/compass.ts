@@ -1,2 +1,32 @@
-// SKELETON
-export const compass = {} as const;
+export const compass = {
+  title: 'Compass',
+  heading: 'Heading',
+  points: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+  northReference: 'North reference',
+  northReferences: { true: 'True north', magnetic: 'Magnetic north' },
+  declinationEast: 'Declination {{degrees}}° east',
+  declinationWest: 'Declination {{degrees}}° west',
+  declinationUnknown: 'Magnetic north until your position is known',
+  calibration: {
+    title: 'The compass may be wrong',
+    message: 'Move away from metal and magnets, then wave the phone in a figure of eight.',
+  },
+  noSensor: {
+    title: 'This phone has no compass',
+    message: 'The dial shows your direction of travel from GPS. Walk a few steps to update it.',
+  },
+  target: {
+    choose: 'Point to a waypoint',
+    chooseHint: 'See its direction and distance',
+    change: 'Change waypoint',
+    chosen: 'Tap to change',
+    next: 'Next waypoint',
+    clear: 'Stop pointing',
+    bearing: 'Bearing',
+    distance: 'Distance',
+    turn: 'Turn',
+    left: 'left',
+    right: 'right',
+    ahead: 'Ahead',
+  },
+} as const;

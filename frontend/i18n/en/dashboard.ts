@@ -1,2 +1,21 @@
-// SKELETON
-export const dashboard = {} as const;
+export const dashboard = {
+  title: 'Dashboard',
+  edit: 'Edit tiles',
+  statuses: { recording: 'Recording', paused: 'Paused' },
+  average: 'Average',
+  maximum: 'Max',
+  empty: { title: 'No tiles yet', message: 'Choose the numbers you want to see at a glance.' },
+  selected: { title: 'On your dashboard', subtitle: 'The first tile is the big one', empty: 'Add a tile from below' },
+  groups: {
+    position: { title: 'Position', subtitle: 'From GPS and the compass' },
+    recording: { title: 'Recording', subtitle: 'While you record a track' },
+    sensors: { title: 'Sensors', subtitle: 'From your Bluetooth sensors' },
+    guidance: { title: 'Navigation', subtitle: 'While you follow a route' },
+    daylight: { title: 'Time and daylight', subtitle: 'Worked out on your phone' },
+  },
+  add: 'Add {{label}}',
+  remove: 'Remove {{label}}',
+  moveUp: 'Move {{label}} up',
+  moveDown: 'Move {{label}} down',
+  keepScreenOn: { title: 'Keep screen on', subtitle: 'On the dashboard and while you follow a route' },
+} as const;
