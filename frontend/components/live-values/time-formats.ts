@@ -17,5 +17,5 @@ export function formatTimeOfDay(timeMs: number | null): Measurement {
 
 export function formatRelativeTime(timeMs: number, nowMs: number): string {
   const timeSpan = formatTimeSpan(Math.abs(timeMs - nowMs) / 1000);
-  return t(timeMs < nowMs ? 'liveValues.details.past' : 'liveValues.details.future', { timeSpan });
+  return t(timeMs <= nowMs ? 'liveValues.details.past' : 'liveValues.details.future', { timeSpan });
 }

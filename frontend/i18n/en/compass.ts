@@ -18,7 +18,6 @@ export const compass = {
   target: {
     choose: 'Point to a waypoint',
     chooseHint: 'See its direction and distance',
-    change: 'Change waypoint',
     chosen: 'Tap to change',
     next: 'Next waypoint',
     clear: 'Stop pointing',

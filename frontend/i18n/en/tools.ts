@@ -9,14 +9,12 @@ export const tools = {
   position: {
     title: 'Your position',
     lastKnownTitle: 'Last known position',
-    age: '{{timeSpan}} ago',
     elevation: 'Elevation {{elevation}}',
     waiting: 'Waiting for GPS. It works best under open sky.',
-    locationOff: 'Allow location to see and copy your coordinates.',
   },
   locationOff: {
     title: 'Location is off',
-    message: 'Values that need GPS stay empty until you allow it.',
+    message: 'Allow it to see your position, speed and distances.',
     action: 'Allow location',
   },
 } as const;
