@@ -6,7 +6,7 @@ import { TILE_SIZES } from './tile-image';
 import type { MapSource } from './types';
 import { findUrlTemplateProblem, isOnDomain } from './url-template';
 
-export const CUSTOM_MAX_ZOOM_RANGE = { minimum: PACK_ZOOM_LIMITS.minZoom, maximum: 20 };
+export const CUSTOM_MAX_ZOOM_LIMITS = { ...PACK_ZOOM_LIMITS, maxZoom: 20 };
 
 /** The stored form, which is also the form in a backup. */
 export const customSourceSchema = z.object({
@@ -15,7 +15,7 @@ export const customSourceSchema = z.object({
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
   urlTemplate: z.string().refine((urlTemplate) => findUrlTemplateProblem(urlTemplate) === null),
   attribution: z.string().trim().max(MAX_NAME_LENGTH),
-  maxZoom: z.int().min(CUSTOM_MAX_ZOOM_RANGE.minimum).max(CUSTOM_MAX_ZOOM_RANGE.maximum),
+  maxZoom: z.int().min(CUSTOM_MAX_ZOOM_LIMITS.minZoom).max(CUSTOM_MAX_ZOOM_LIMITS.maxZoom),
   tileSize: z.int().refine((tileSize) => TILE_SIZES.includes(tileSize)),
   averageTileByteCount: z.int().positive(),
   samplePosition: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),

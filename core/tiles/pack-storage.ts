@@ -15,10 +15,10 @@ function countSharedTiles(pack: OfflinePack, otherPacks: readonly OfflinePack[])
   return sharedCount;
 }
 
-/** Overlapping packs share files. A shared tile is deducted at the average tile size of the later pack. */
-export function estimateUsedByteCount(packs: readonly OfflinePack[]): number {
+/** The bytes that the sum of `bytes` counts more than once, because overlapping packs share their files. */
+export function estimateSharedByteCount(packs: readonly OfflinePack[]): number {
   return packs.reduce((byteCount, pack, index) => {
-    const ownTileCount = pack.storedTileCount - countSharedTiles(pack, packs.slice(0, index));
-    return ownTileCount > 0 ? byteCount + (pack.bytes * ownTileCount) / pack.storedTileCount : byteCount;
+    const sharedTileCount = Math.min(pack.storedTileCount, countSharedTiles(pack, packs.slice(0, index)));
+    return sharedTileCount > 0 ? byteCount + (pack.bytes * sharedTileCount) / pack.storedTileCount : byteCount;
   }, 0);
 }
