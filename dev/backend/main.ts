@@ -1,5 +1,5 @@
-// SKELETON
-import Fastify from 'fastify';
 import { BACKEND_PORT } from '../ports';
+import { createDevBackend } from './dev-backend';
 
-await Fastify().listen({ port: BACKEND_PORT, host: '0.0.0.0' });
+const { app } = await createDevBackend();
+await app.listen({ port: BACKEND_PORT, host: '0.0.0.0' });

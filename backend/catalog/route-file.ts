@@ -1,0 +1,39 @@
+import { hash } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { routeTypeSchema, type RouteType } from '@tarnway/core/api/search';
+import { assertByteCount } from '@tarnway/core/formats/file-error';
+import { toRouteLine } from '@tarnway/core/formats/file-line';
+import { MAX_GPX_BYTE_COUNT } from '@tarnway/core/formats/limits';
+import { readTrackFile } from '@tarnway/core/formats/read-track-file';
+import type { FileLine } from '@tarnway/core/formats/types';
+import { splitIntoSegments } from '@tarnway/core/route/route-line';
+import type { CatalogSource } from './catalog-route';
+import { createWaypointFinder } from './waypoint-finder';
+
+const MAX_WAYPOINT_OFFSET_M = 1000;
+const ID_LENGTH = 16;
+
+/** The name and the approximate ends identify a line, so that a renamed or corrected file replaces its routes. */
+function computeSourceId(name: string, { points }: FileLine, lineIndex: number): string {
+  const ends = [points[0], points.at(-1)].map((point) => [point?.lat.toFixed(3), point?.lon.toFixed(3)]);
+  return `file-${hash('sha256', JSON.stringify([name, lineIndex, ends])).slice(0, ID_LENGTH)}`;
+}
+
+/** Rejects with a `FileError` if the app's reader refuses the file. */
+export async function readRouteFile(filePath: string, defaultType: RouteType): Promise<CatalogSource[]> {
+  assertByteCount((await stat(filePath)).size, MAX_GPX_BYTE_COUNT);
+  const file = await readTrackFile(await readFile(filePath));
+  const findWaypoints = createWaypointFinder(file.waypoints, MAX_WAYPOINT_OFFSET_M);
+  return file.lines.map((line, lineIndex) => {
+    const name = line.name || file.name || path.parse(filePath).name;
+    return {
+      id: computeSourceId(name, line, lineIndex),
+      name,
+      type: routeTypeSchema.catch(defaultType).parse(line.activityType),
+      lines: splitIntoSegments(toRouteLine(line.points)),
+      isClipped: false,
+      findWaypoints,
+    };
+  });
+}

@@ -1,0 +1,9 @@
+/** Runs an entry point. On failure it prints the message without a stack trace, and exits with code 1. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  }
+}
