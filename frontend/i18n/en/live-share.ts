@@ -1,2 +1,84 @@
-// SKELETON
-export const liveShare = {} as const;
+export const liveShare = {
+  title: 'Live share',
+  start: 'Start sharing',
+  stop: 'Stop sharing',
+  stopShort: 'Stop',
+  sendLink: 'Send link',
+  shareMessage: 'Follow my live position until {{time}}: {{link}}',
+  intro: {
+    title: 'Let someone follow you',
+    subtitle: 'They open a link. No app or account needed.',
+    interval: 'Sent every 30 s',
+    intervalDetail: 'Whenever you have signal, with the screen off too',
+    privacy: 'Only your latest position',
+    privacyDetail: 'It’s erased when sharing ends',
+  },
+  duration: { title: 'Duration', endsAt: 'Ends at {{time}}', endsTomorrowAt: 'Ends tomorrow at {{time}}' },
+  link: {
+    title: 'Share link',
+    copyLabel: 'Copy link',
+    privacy: 'Anyone with the link sees your latest position.',
+  },
+  session: {
+    active: {
+      title: 'Sharing your position',
+      subtitle: 'Sent every 30 s while you have signal',
+      action: 'Pause sharing',
+    },
+    paused: { title: 'Sharing paused', subtitle: 'The link shows the last position sent', action: 'Resume sharing' },
+    lastSent: 'Last sent',
+    notSent: 'Not yet',
+    ago: 'ago',
+    endsIn: 'Ends in {{timeSpan}}',
+  },
+  status: {
+    live: 'Live',
+    paused: 'Paused',
+    offline: 'No signal',
+    failed: 'Not sent',
+    noLocation: 'No GPS',
+    searching: 'No GPS',
+  },
+  badge: {
+    live: 'Sharing live',
+    paused: 'Sharing paused',
+    offline: 'Sharing: no signal',
+    failed: 'Sharing: not sent',
+    noLocation: 'Sharing: no GPS',
+    searching: 'Sharing: no GPS',
+  },
+  problems: {
+    offline: { title: 'No signal', message: 'Your latest position is sent as soon as you’re back online.' },
+    failed: { title: 'Couldn’t send your position', message: 'Tarnway tries again every 30 seconds.' },
+    noLocation: {
+      title: 'Location is off',
+      message: 'Tarnway needs your precise location to share it.',
+      action: 'Turn on location',
+    },
+    searching: { title: 'Waiting for GPS', message: 'Your position is sent as soon as it’s found.' },
+  },
+  background: {
+    title: 'Updates may stop in your pocket',
+    message: 'Allow location all the time to keep them going.',
+    action: 'Allow',
+  },
+  endWarning: {
+    title: 'Sharing ends in {{timeSpan}}',
+    message: 'Staying out longer? Start a new share and send its link.',
+  },
+  ended: { title: 'Sharing ended', message: 'The link no longer shows your position.' },
+  stopDialog: { title: 'Stop sharing?', message: 'The link stops working and your position is erased.' },
+  stopped: 'Sharing stopped',
+  pendingStop: {
+    title: 'Your last position is still visible',
+    message: 'Nothing new is sent to that link. Tarnway keeps trying to erase it whenever you’re online.',
+  },
+  pendingWipe: 'Your live share couldn’t be ended on the server yet. Tarnway keeps trying.',
+  needsConnection: 'Needs connection. Go online to create a link.',
+  serverProblem: 'The server can’t create a link right now. Try again in a moment.',
+  unavailable: {
+    title: 'Live share isn’t available',
+    message: 'This version of Tarnway was built without a server address. Recording and navigation work as usual.',
+    action: 'Back to the map',
+  },
+} as const;
