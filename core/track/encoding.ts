@@ -2,7 +2,7 @@
 import type { SensorSample, TrackPoint } from './types';
 
 /** About 1 cm of latitude. */
-export const UNITS_PER_DEGREE = 1e7;
+const UNITS_PER_DEGREE = 1e7;
 const CENTIMETERS_PER_METER = 100;
 const DECIMETERS_PER_METER = 10;
 
@@ -97,4 +97,54 @@ export function decodePoint(row: PointRow, timeOriginMs: number): TrackPoint {
     rawEle: row[12] === null ? null : ((row[8] ?? 0) + row[12]) / CENTIMETERS_PER_METER,
     rawSpeedMps: decodeValue(row[13], CENTIMETERS_PER_METER),
   };
+}
+
+/** About 30,000 years. A time origin plus an offset, both within it, is always a valid date. */
+export const MAX_TIME_MS = 1e15;
+
+interface ColumnRule {
+  isNullable: boolean;
+  maxMagnitude: number;
+}
+
+const NULLABLE_COLUMN: ColumnRule = { isNullable: true, maxMagnitude: Number.MAX_VALUE };
+
+function defineRequiredColumn(maxMagnitude: number): ColumnRule {
+  return { isNullable: false, maxMagnitude };
+}
+
+const SAMPLE_COLUMNS = [
+  defineRequiredColumn(Number.MAX_SAFE_INTEGER),
+  defineRequiredColumn(MAX_TIME_MS),
+  NULLABLE_COLUMN,
+  NULLABLE_COLUMN,
+  NULLABLE_COLUMN,
+  NULLABLE_COLUMN,
+];
+
+const POINT_COLUMNS = [
+  ...SAMPLE_COLUMNS,
+  defineRequiredColumn(90 * UNITS_PER_DEGREE),
+  defineRequiredColumn(180 * UNITS_PER_DEGREE),
+  NULLABLE_COLUMN,
+  NULLABLE_COLUMN,
+  defineRequiredColumn(180 * UNITS_PER_DEGREE),
+  defineRequiredColumn(360 * UNITS_PER_DEGREE),
+  NULLABLE_COLUMN,
+  NULLABLE_COLUMN,
+];
+
+function hasColumns(row: unknown, columns: ColumnRule[]): boolean {
+  if (!Array.isArray(row) || row.length !== columns.length) return false;
+  return columns.every(({ isNullable, maxMagnitude }, index) =>
+    row[index] === null ? isNullable : Number.isInteger(row[index]) && Math.abs(row[index]) <= maxMagnitude,
+  );
+}
+
+export function isSampleRow(value: unknown): value is SampleRow {
+  return hasColumns(value, SAMPLE_COLUMNS);
+}
+
+export function isPointRow(value: unknown): value is PointRow {
+  return hasColumns(value, POINT_COLUMNS);
 }

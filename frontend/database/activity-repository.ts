@@ -1,10 +1,11 @@
 import type { ActivitySummary } from '@tarnway/core/track/summary-types';
-import { and, count, desc, eq, gte, inArray, lt } from 'drizzle-orm';
+import { and, count, desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
 import type { Connection, Database } from './database';
 import { activities, activitySummaries, type ActivityState } from './schema/activities';
 import type { Activity } from './track-repository';
 import { pointTable, sampleTable } from './track-rows';
 
+const LIST_PAGE_ROW_COUNT = 200;
 const PURGE_ROW_COUNT = 10_000;
 
 export const HIDDEN_STATES: ActivityState[] = ['importing', 'deleted'];
@@ -63,6 +64,19 @@ export function createActivityRepository({ runQuery, runTransaction }: Database)
         .limit(limit)
         .offset(offset),
     );
+  }
+
+  /** In order of creation, read in pages. */
+  async function listAllSaved(): Promise<Activity[]> {
+    const rows: Activity[] = [];
+    for (;;) {
+      const isUnread = and(isSaved, gt(activities.key, rows.at(-1)?.key ?? 0));
+      const page = await runQuery((connection) =>
+        connection.select().from(activities).where(isUnread).orderBy(activities.key).limit(LIST_PAGE_ROW_COUNT),
+      );
+      if (page.length === 0) return rows;
+      rows.push(...page);
+    }
   }
 
   function listSavedBetween(startMs: number, endMs: number): Promise<Activity[]> {
@@ -133,6 +147,7 @@ export function createActivityRepository({ runQuery, runTransaction }: Database)
     findActivity,
     findSummary,
     listSaved,
+    listAllSaved,
     listSavedBetween,
     countSavedBetween,
     listIds,

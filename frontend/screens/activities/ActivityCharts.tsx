@@ -39,7 +39,7 @@ function SeriesChart({ activity, name, cursorX, hasXAxis }: SeriesChartProps) {
   const formatter = useFormatter();
   const { icon, statisticName, formatValue, ...chartProps } = getChartDefinition(name, formatter);
   const series = activity.summary.series[name];
-  const [minimum, maximum] = (computeValueRange(series) ?? [0, 0]).map((value) => formatValue(value).text);
+  const [minimum, maximum] = computeValueRange(series) ?? [0, 0];
   const title = t(`activities.charts.${name}`);
   const value = cursorX === undefined ? activity.statistics[statisticName] : interpolateSeries(series, cursorX);
   return (
@@ -60,7 +60,11 @@ function SeriesChart({ activity, name, cursorX, hasXAxis }: SeriesChartProps) {
         {...chartProps}
         series={series}
         height={hasXAxis ? 90 : 70}
-        summary={t('activities.charts.summary', { name: title, minimum, maximum })}
+        summary={t('activities.charts.summary', {
+          name: title,
+          minimum: formatValue(minimum).text,
+          maximum: formatValue(maximum).text,
+        })}
         xDomain={[0, getMaxX(activity)]}
         xAxis={hasXAxis ? createXAxis(activity, formatter.units) : undefined}
         cursorX={cursorX}

@@ -30,8 +30,8 @@ function ZoneRow({ zone, zoneIndex, totalS }: { zone: HeartRateZone; zoneIndex: 
   const { name, tone } = ZONE_STYLES[zoneIndex] ?? ZONE_STYLES[0];
   const { minBpm, maxBpm, durationS } = zone;
   const title = t(`activities.zones.names.${name}`);
-  const boundedRange = t(minBpm === 0 ? 'activities.zones.below' : 'activities.zones.between', { minBpm, maxBpm });
-  const range = maxBpm === null ? t('activities.zones.above', { minBpm }) : boundedRange;
+  const boundedKey = minBpm === 0 ? 'activities.zones.below' : 'activities.zones.between';
+  const range = maxBpm === null ? t('activities.zones.above', { minBpm }) : t(boundedKey, { minBpm, maxBpm });
   const duration = formatDuration(durationS);
   return (
     <Column
