@@ -14,8 +14,6 @@ export interface FilteredFix extends SmoothedFix {
   isRelocated: boolean;
 }
 
-export type FixFilter = ReturnType<typeof createFixFilter>;
-
 function isReachable(start: Fix, end: Fix, speedMps: number): boolean {
   const rangeM = (speedMps * (end.timeMs - start.timeMs)) / 1000 + start.accuracyM + end.accuracyM;
   return computeDistanceM(start, end) <= rangeM;

@@ -1,2 +1,63 @@
-// SKELETON
-export const location = {} as const;
+export const location = {
+  notification: { title: 'Tarnway is using your location', body: 'To record, guide or share with the screen off.' },
+  signal: {
+    good: 'GPS ready',
+    weak: 'Weak GPS signal',
+    searching: 'Looking for GPS',
+    lost: 'No GPS signal',
+    accuracy: 'Accurate to {{accuracy}}',
+    accuracyAndElevation: 'Accurate to {{accuracy}} · Elevation {{elevation}}',
+    hint: 'Open sky helps. You can start anyway.',
+  },
+  pill: {
+    good: 'GPS ±{{accuracy}}',
+    weak: 'Weak GPS',
+    searching: 'Finding GPS',
+    lost: 'No GPS',
+    off: 'GPS off',
+  },
+  problems: {
+    undetermined: {
+      title: 'Use your location',
+      summary: 'To show you on the map and record',
+      message: 'Tarnway needs your precise location. Your phone asks next.',
+    },
+    denied: {
+      title: 'Location access is off',
+      summary: 'Recording and navigation need it',
+      message: 'Tarnway can’t record or guide you without it. Allow location in your phone’s settings.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      summary: 'An approximate position can’t draw a track',
+      message: 'Tarnway only gets your rough area. Turn on precise location in your phone’s settings.',
+    },
+    servicesOff: {
+      title: 'Location services are off',
+      summary: 'Turn on Location on your phone',
+      message: 'Location is switched off for every app on this phone. Turn it on in your phone’s settings.',
+    },
+  },
+  actions: { continue: 'Continue', notNow: 'Not now', allow: 'Allow', turnOn: 'Turn on location' },
+  benefits: {
+    record: { title: 'Record your track', message: 'Also with the screen off and no signal' },
+    guide: { title: 'Stay on the route', message: 'Hear an alert when you stray' },
+    private: { title: 'Keep it to yourself', message: 'It stays on this phone unless you share it' },
+  },
+  background: {
+    title: 'Your track may have gaps',
+    message: 'Background location is off, so your phone may stop Tarnway while the screen is off.',
+    allow: 'Allow always',
+    batteryHelp: 'Battery help',
+  },
+  batteryHelp: {
+    title: 'Keep recording in your pocket',
+    message: 'Android can close apps to save battery. Exempt Tarnway, so that it keeps running with the screen off.',
+    steps: {
+      open: 'Open the battery settings and show all apps.',
+      exempt: 'Choose Tarnway, then “Unrestricted” or “Don’t optimize”.',
+      vendor: 'On Samsung, Xiaomi and Huawei phones, also take Tarnway off the list of sleeping apps.',
+    },
+    action: 'Open battery settings',
+  },
+} as const;

@@ -1,2 +1,87 @@
-// SKELETON
-export const recording = {} as const;
+export const recording = {
+  actions: {
+    record: 'Record',
+    followRoute: 'Follow route',
+    pause: 'Pause',
+    resume: 'Resume',
+    stop: 'Stop',
+    showRecording: 'Show recording',
+  },
+  status: { idle: 'Not recording', recording: 'Recording', paused: 'Paused' },
+  idleHint: 'Keep a track of this outing',
+  time: 'Time',
+  distance: 'Distance',
+  ascent: 'Ascent',
+  elevationProfile: {
+    title: 'Elevation so far',
+    summary: 'Elevation so far: from {{minimum}} to {{maximum}}',
+    empty: 'Your profile appears as you move.',
+  },
+  stopSheet: {
+    title: 'Save your activity',
+    type: 'Activity type',
+    save: 'Save activity',
+    discard: 'Discard',
+    discardTitle: 'Discard this recording?',
+    discardMessage: '{{distance}} in {{duration}} will be deleted. This can’t be undone.',
+    confirmDiscard: 'Discard recording',
+    keep: 'Keep it',
+    discarded: 'Recording discarded',
+  },
+  dayPeriods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' },
+  defaultNames: {
+    hike: '{{period}} hike',
+    run: '{{period}} run',
+    bike: '{{period}} ride',
+    other: '{{period}} outing',
+  },
+  gap: {
+    interruption: {
+      title: 'Recording was interrupted',
+      message: 'Nothing was recorded from {{start}} to {{end}} ({{duration}}). Your track so far is safe.',
+    },
+    signalLoss: {
+      title: 'No GPS for {{duration}}',
+      message: 'Your track has no points from {{start}} to {{end}}.',
+    },
+  },
+  signalLost: {
+    title: 'No GPS signal',
+    titleSince: 'No GPS since {{time}}',
+    message: 'Your track continues when the signal returns. Open sky helps.',
+  },
+  watchdog: {
+    title: 'Your recording may have stopped',
+    message: 'No position for 5 minutes. Open Tarnway to check.',
+  },
+  movingWhilePaused: {
+    title: 'Recording is still paused',
+    message: 'You’re moving again. Resume to keep your track.',
+  },
+  storageFault: {
+    diskFull: 'Storage is full',
+    writeFailed: 'Can’t save your track',
+    message: 'Your track so far is safe. Keep Tarnway running and free some space, so that the rest is saved too.',
+  },
+  overnight: {
+    title: 'Stopping for the night?',
+    message: 'GPS stays on for 2 hours, to warn you if you move on.',
+    action: 'Turn off GPS',
+    offTitle: 'GPS is off in the background',
+    offMessage: 'Remember to resume: you won’t be warned when you move on.',
+  },
+  settings: {
+    title: 'Recording',
+    subtitle: 'Units, GPS and sensors',
+    units: 'Units',
+    metric: 'Metric',
+    imperial: 'Imperial',
+    gpsInterval: 'GPS interval',
+    gpsIntervalHint: 'How often a point is saved',
+    batterySaver: 'Battery saver',
+    batterySaverHint: 'Rougher track, slower alerts',
+    sensors: 'Sensors',
+    pairedCount: '{{pairedCount}} paired',
+    nonePaired: 'None',
+  },
+} as const;

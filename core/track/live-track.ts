@@ -1,0 +1,81 @@
+import { simplifyLine, simplifySegments } from '../geo/simplify';
+import { computeDistanceM } from '../geo/sphere';
+import type { Coordinate } from '../geo/types';
+import type { SeriesPoint, TrackPoint } from './types';
+
+export const MAX_TAIL_COORDINATE_COUNT = 100;
+export const MAX_HISTORY_COORDINATE_COUNT = 3000;
+/** Leaves room, so that the history is simplified rarely. */
+const SIMPLIFIED_HISTORY_COORDINATE_COUNT = 2400;
+const TAIL_TOLERANCE_M = 1;
+const MAX_SERIES_POINT_COUNT = 200;
+const INITIAL_SERIES_SPACING_M = 10;
+
+/** What the map and the profile show of a recording. It is plain JSON, and its size does not grow with the track. */
+export interface LiveTrack {
+  pointCount: number;
+  lastPoint: TrackPoint | null;
+  distanceM: number;
+  /** Simplified lines. Their identity changes only when `tail` is full or its segment ends. */
+  history: Coordinate[][];
+  /** The latest positions in full detail. */
+  tail: Coordinate[];
+  elevationSeries: SeriesPoint[];
+  seriesSpacingM: number;
+}
+
+export const EMPTY_LIVE_TRACK: LiveTrack = {
+  pointCount: 0,
+  lastPoint: null,
+  distanceM: 0,
+  history: [],
+  tail: [],
+  elevationSeries: [],
+  seriesSpacingM: INITIAL_SERIES_SPACING_M,
+};
+
+function isSameCoordinate(first: Coordinate | undefined, second: Coordinate | undefined): boolean {
+  return first?.[0] === second?.[0] && first?.[1] === second?.[1];
+}
+
+function appendToHistory(history: Coordinate[][], tail: Coordinate[]): Coordinate[][] {
+  if (tail.length < 2) return history;
+  const simplifiedTail = simplifyLine(tail, TAIL_TOLERANCE_M);
+  const lastLine = history.at(-1) ?? [];
+  const lines = isSameCoordinate(lastLine.at(-1), tail[0])
+    ? [...history.slice(0, -1), lastLine.concat(simplifiedTail.slice(1))]
+    : [...history, simplifiedTail];
+  const isOverLimit = lines.flat().length > MAX_HISTORY_COORDINATE_COUNT;
+  return isOverLimit ? simplifySegments(lines, SIMPLIFIED_HISTORY_COORDINATE_COUNT) : lines;
+}
+
+function extendLines({ history, tail, lastPoint }: LiveTrack, point: TrackPoint): Pick<LiveTrack, 'history' | 'tail'> {
+  const coordinate: Coordinate = [point.lon, point.lat];
+  if (lastPoint?.segmentIndex !== point.segmentIndex) {
+    return { history: appendToHistory(history, tail), tail: [coordinate] };
+  }
+  if (isSameCoordinate(tail.at(-1), coordinate)) return { history, tail };
+  if (tail.length < MAX_TAIL_COORDINATE_COUNT) return { history, tail: [...tail, coordinate] };
+  return { history: appendToHistory(history, tail), tail: [...tail.slice(-1), coordinate] };
+}
+
+function extendSeries({ elevationSeries, seriesSpacingM }: LiveTrack, distanceM: number, ele: number | null) {
+  const nextDistanceM = (elevationSeries.at(-1)?.[0] ?? -Infinity) + seriesSpacingM;
+  if (ele === null || distanceM < nextDistanceM) return { elevationSeries, seriesSpacingM };
+  const series: SeriesPoint[] = [...elevationSeries, [distanceM, ele]];
+  if (series.length <= MAX_SERIES_POINT_COUNT) return { elevationSeries: series, seriesSpacingM };
+  return { elevationSeries: series.filter((_, index) => index % 2 === 0), seriesSpacingM: 2 * seriesSpacingM };
+}
+
+export function extendLiveTrack(track: LiveTrack, point: TrackPoint): LiveTrack {
+  const { lastPoint } = track;
+  const stepM = lastPoint?.segmentIndex === point.segmentIndex ? computeDistanceM(lastPoint, point) : 0;
+  const distanceM = track.distanceM + stepM;
+  return {
+    pointCount: track.pointCount + 1,
+    lastPoint: point,
+    distanceM,
+    ...extendLines(track, point),
+    ...extendSeries(track, distanceM, point.ele),
+  };
+}
