@@ -1,5 +1,5 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import type { LatLon } from '../geo/types';
+import { convertHtmlToText } from '../text/html-text';
 import { createContentBuilder, parsePosition } from './content-builder';
 import { FileError } from './file-error';
 import { MAX_WAYPOINT_COUNT } from './limits';
@@ -37,11 +37,6 @@ function visitTuples(text: string, onTuple: (position: LatLon, ele: number | nul
     if (values[3]) throw new FileError('invalidPosition', values.join(',').slice(0, 40));
     onTuple(parsePosition(values[1], values[0]), parseElevation(values[2] ?? ''));
   }
-}
-
-/** A KML description is HTML. */
-function convertHtmlToText(html: string): string {
-  return decodeHTMLStrict(html.replace(/<(br|\/p|\/div|\/tr)\b[^<>]*>/gi, '\n').replace(/<\/?[a-z][^<>]*>/gi, ''));
 }
 
 /** Reads placemarks: a point is a waypoint, and the line strings or tracks of one placemark are one line. */

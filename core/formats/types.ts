@@ -34,5 +34,12 @@ export interface TrackFile extends FileContent {
   format: FileFormat;
 }
 
+/** Random access to the bytes of a file. */
+export interface ByteSource {
+  byteCount: number;
+  /** The result is shorter than `byteCount` only at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
 /** Awaited between two chunks of long work, with the completed fraction. A rejection cancels the work. */
 export type ProgressCallback = (fraction: number) => void | Promise<void>;

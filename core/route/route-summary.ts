@@ -1,4 +1,3 @@
-import { LTTB } from 'downsample/methods/LTTB.js';
 import { scaleProgress } from '../formats/progress';
 import type { ProgressCallback } from '../formats/types';
 import { computeBoundingBox } from '../geo/bounding-box';
@@ -7,45 +6,66 @@ import { simplifySegments } from '../geo/simplify';
 import { computeDistanceM } from '../geo/sphere';
 import type { Coordinate, LatLon } from '../geo/types';
 import { addElevation, createElevationTotals } from '../track/elevation-totals';
+import { createSeriesBuilder } from '../track/series';
+import type { SeriesPoint } from '../track/types';
 import { splitIntoSegments } from './route-line';
-import type { RouteLine, RouteSummary } from './types';
+import type { RouteLine, RouteShape, RouteSummary } from './types';
 
 const CHUNK_COORDINATE_COUNT = 2500;
 const MAX_OUTLINE_COORDINATE_COUNT = 4000;
-const MAX_OUTLINE_PROFILE_COUNT = 300;
+const OUTLINE_PROFILE_BUCKET_COUNT = 150;
 const MAX_THUMBNAIL_COORDINATE_COUNT = 150;
-const MAX_THUMBNAIL_PROFILE_COUNT = 70;
-const MEASUREMENT_PROGRESS_FRACTION = 0.3;
+const THUMBNAIL_PROFILE_BUCKET_COUNT = 40;
 
-type ProfilePoint = [distanceM: number, ele: number];
-
-function downsampleProfile(profile: ProfilePoint[], maxPointCount: number): ProfilePoint[] {
-  return LTTB(profile, maxPointCount) as ProfilePoint[];
-}
-
-async function measureLine({ geometry, segmentStartIndexes }: RouteLine, onProgress: ProgressCallback) {
-  const startIndexes = new Set(segmentStartIndexes);
-  const distancesM = new Float64Array(geometry.length);
-  const totals = createElevationTotals();
-  const profile: ProfilePoint[] = [];
-  let lengthM = 0;
-  let previous: LatLon | undefined;
+async function visitCoordinates(
+  geometry: Coordinate[],
+  visitCoordinate: (coordinate: Coordinate, index: number) => void,
+  onProgress: ProgressCallback,
+): Promise<void> {
   for (let chunkStart = 0; chunkStart < geometry.length; chunkStart += CHUNK_COORDINATE_COUNT) {
     if (chunkStart > 0) await onProgress(chunkStart / geometry.length);
-    const chunkProfile: ProfilePoint[] = [];
-    geometry.slice(chunkStart, chunkStart + CHUNK_COORDINATE_COUNT).forEach((coordinate, offset) => {
-      const position = toLatLon(coordinate);
-      if (previous && !startIndexes.has(chunkStart + offset)) lengthM += computeDistanceM(previous, position);
-      previous = position;
-      distancesM[chunkStart + offset] = lengthM;
-      addElevation(totals, coordinate[2]);
-      if (typeof coordinate[2] === 'number') chunkProfile.push([Math.round(lengthM), coordinate[2]]);
-    });
-    profile.push(...downsampleProfile(chunkProfile, MAX_OUTLINE_PROFILE_COUNT));
+    const chunk = geometry.slice(chunkStart, chunkStart + CHUNK_COORDINATE_COUNT);
+    chunk.forEach((coordinate, offset) => visitCoordinate(coordinate, chunkStart + offset));
   }
+}
+
+/** The distance along the route of each coordinate. A gap between segments adds nothing. */
+async function measureDistancesM(line: RouteLine, onProgress: ProgressCallback): Promise<Float64Array> {
+  const startIndexes = new Set(line.segmentStartIndexes);
+  const distancesM = new Float64Array(line.geometry.length);
+  let lengthM = 0;
+  let previous: LatLon | undefined;
+  function addCoordinate(coordinate: Coordinate, index: number): void {
+    const position = toLatLon(coordinate);
+    if (previous && !startIndexes.has(index)) lengthM += computeDistanceM(previous, position);
+    previous = position;
+    distancesM[index] = lengthM;
+  }
+  await visitCoordinates(line.geometry, addCoordinate, onProgress);
+  return distancesM;
+}
+
+async function measureElevation(geometry: Coordinate[], distancesM: Float64Array, onProgress: ProgressCallback) {
+  const totals = createElevationTotals();
+  const profileBuilder = createSeriesBuilder(distancesM[distancesM.length - 1] ?? 0, OUTLINE_PROFILE_BUCKET_COUNT);
+  function addCoordinate(coordinate: Coordinate, index: number): void {
+    if (typeof coordinate[2] !== 'number') return;
+    addElevation(totals, coordinate[2]);
+    profileBuilder.addValue(distancesM[index] ?? 0, coordinate[2]);
+  }
+  await visitCoordinates(geometry, addCoordinate, onProgress);
   const { ascentM, descentM, minEle, maxEle } = totals;
   const elevation = minEle === null || maxEle === null ? null : { ascentM, descentM, minEle, maxEle };
-  return { lengthM, distancesM, elevation, profile };
+  return { elevation, profile: profileBuilder.buildSeries() };
+}
+
+function buildThumbnail(segments: Coordinate[][], profile: SeriesPoint[], lengthM: number): RouteShape {
+  const profileBuilder = createSeriesBuilder(lengthM, THUMBNAIL_PROFILE_BUCKET_COUNT);
+  for (const [distanceM, ele] of profile) profileBuilder.addValue(distanceM, ele);
+  return {
+    segments: simplifySegments(segments, MAX_THUMBNAIL_COORDINATE_COUNT + 2 * segments.length),
+    profile: profileBuilder.buildSeries(),
+  };
 }
 
 /** Reduces each chunk to twice its share of the outline first, so that no single step handles the whole line. */
@@ -80,21 +100,17 @@ function selectDistancesM(geometry: Coordinate[], distancesM: Float64Array, segm
 
 /** Computes what lists and details show. The size of the result does not grow with the point count. */
 export async function summarizeRoute(line: RouteLine, onProgress: ProgressCallback = () => {}): Promise<RouteSummary> {
-  const measurement = await measureLine(line, scaleProgress(onProgress, 0, MEASUREMENT_PROGRESS_FRACTION));
-  const segments = await simplifyInChunks(line, scaleProgress(onProgress, MEASUREMENT_PROGRESS_FRACTION, 1));
-  const profile = downsampleProfile(measurement.profile, MAX_OUTLINE_PROFILE_COUNT);
+  const { geometry } = line;
+  const allDistancesM = await measureDistancesM(line, scaleProgress(onProgress, 0, 0.15));
+  const { elevation, profile } = await measureElevation(geometry, allDistancesM, scaleProgress(onProgress, 0.15, 0.3));
+  const segments = await simplifyInChunks(line, scaleProgress(onProgress, 0.3, 1));
+  const lengthM = allDistancesM[geometry.length - 1] ?? 0;
+  const distancesM = selectDistancesM(geometry, allDistancesM, segments);
+  const bounds = computeBoundingBox(segments.flat());
   return {
-    lengthM: measurement.lengthM,
-    elevation: measurement.elevation,
-    thumbnail: {
-      segments: simplifySegments(segments, MAX_THUMBNAIL_COORDINATE_COUNT + 2 * segments.length),
-      profile: downsampleProfile(profile, MAX_THUMBNAIL_PROFILE_COUNT),
-    },
-    outline: {
-      segments,
-      profile,
-      distancesM: selectDistancesM(line.geometry, measurement.distancesM, segments),
-      bounds: computeBoundingBox(segments.flat()),
-    },
+    lengthM,
+    elevation,
+    thumbnail: buildThumbnail(segments, profile, lengthM),
+    outline: { segments, profile, distancesM, bounds, isSimplified: distancesM.length < geometry.length },
   };
 }

@@ -42,6 +42,8 @@ export interface RouteOutline extends RouteShape {
   /** The distance along the full route of each coordinate of `segments`. */
   distancesM: number[];
   bounds: BoundingBox;
+  /** False if `segments` has every coordinate of the route. */
+  isSimplified: boolean;
 }
 
 export interface RouteSummary {

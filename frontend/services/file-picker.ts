@@ -1,13 +1,16 @@
+import type { ByteSource } from '@tarnway/core/formats/types';
+import type { StoragePath } from './file-storage';
 import type { Unsubscribe } from './subscription';
 
+/** Holds the app's copy of the latest incoming file. */
+export const INCOMING_FILE_PATH: StoragePath = 'cache/incoming-file';
+
 /** A file that the user chose or that another app handed over. */
-export interface PickedFile {
+export interface PickedFile extends ByteSource {
+  /** Empty if Android does not reveal it. */
   name: string;
   /** On a phone, a `file://` or `content://` URI that expo-file-system can copy. Do not store it. */
   uri: string;
-  byteCount: number;
-  /** Reads from `offset`. The result is shorter than `byteCount` only at the end of the file. */
-  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
 /** Rejects if the file is gone or the app has no access to it. */

@@ -4,6 +4,7 @@ import { scaleProgress } from '@tarnway/core/formats/progress';
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import type { ProgressCallback, TrackFile } from '@tarnway/core/formats/types';
 import { t } from 'i18next';
+import { formatNumber } from '../../i18n/formatter';
 import type { PickedFile } from '../../services/file-picker';
 import { UserError } from '../errors/user-error';
 
@@ -32,6 +33,7 @@ export async function readPickedFile(file: PickedFile, onProgress: ProgressCallb
     return await readTrackFile(bytes, scaleProgress(onProgress, LOAD_PROGRESS_FRACTION, 1));
   } catch (error) {
     if (!(error instanceof FileError)) throw error;
-    throw new UserError(t(`fileImport.errors.${error.code}`, { detail: error.detail }), { cause: error });
+    const detail = typeof error.detail === 'number' ? formatNumber(error.detail) : error.detail;
+    throw new UserError(t(`fileImport.errors.${error.code}`, { detail }), { cause: error });
   }
 }

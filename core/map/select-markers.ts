@@ -1,0 +1,42 @@
+import { projectMercator, type MercatorPoint } from '../geo/mercator';
+import type { LatLon } from '../geo/types';
+import { TILE_SIZE, type MapCamera } from './camera';
+
+/** Reaches past the edges of a phone's screen, wherever in its tile the camera's center is. */
+const MAX_CENTER_DISTANCE = 1100;
+/** Each marker is a native view. */
+export const MAX_MARKER_COUNT = 80;
+
+/** The tile under the center of a camera. It stays the same during small movements. */
+export interface CameraTile extends MercatorPoint {
+  zoom: number;
+}
+
+export function getCameraTile(camera: MapCamera): CameraTile {
+  const zoom = Math.round(camera.zoom);
+  const { x, y } = projectMercator(camera.center);
+  return { zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom) };
+}
+
+/** Returns the items to draw around `tile`, at least `minSpacing` points apart. Of two close items the later wins. */
+export function selectMarkers<Item extends LatLon>(
+  items: readonly Item[],
+  tile: CameraTile,
+  minSpacing: number,
+): Item[] {
+  const tileCount = 2 ** tile.zoom;
+  const selected: (MercatorPoint & { item: Item })[] = [];
+  for (const item of items.slice().reverse()) {
+    const point = projectMercator(item);
+    const worldOffsetX = point.x - (tile.x + 0.5) / tileCount;
+    // Subtracting whole worlds takes the short way across the antimeridian.
+    const x = (worldOffsetX - Math.round(worldOffsetX)) * tileCount * TILE_SIZE;
+    const y = (point.y * tileCount - tile.y - 0.5) * TILE_SIZE;
+    if (Math.hypot(x, y) > MAX_CENTER_DISTANCE) continue;
+    if (selected.every((other) => Math.hypot(other.x - x, other.y - y) >= minSpacing)) selected.push({ x, y, item });
+  }
+  return selected
+    .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y))
+    .slice(0, MAX_MARKER_COUNT)
+    .map(({ item }) => item);
+}

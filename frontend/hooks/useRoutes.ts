@@ -1,0 +1,20 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../contexts/RuntimeContext';
+import { useStoreValue } from './useStoreValue';
+
+export function useRouteList() {
+  const { routes } = useRuntime();
+  const revision = useStoreValue(routes.store, (state) => state.revision);
+  return useQuery({ queryKey: ['routeList', revision], queryFn: routes.listRoutes, placeholderData: keepPreviousData });
+}
+
+/** `data` is null for a route that does not exist. */
+export function useRouteOverview(routeId: string) {
+  const { routes } = useRuntime();
+  const revision = useStoreValue(routes.store, (state) => state.revision);
+  return useQuery({
+    queryKey: ['routeOverview', routeId, revision],
+    queryFn: () => routes.readRouteOverview(routeId),
+    placeholderData: keepPreviousData,
+  });
+}

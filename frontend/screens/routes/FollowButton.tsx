@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { useRouteCoverage } from '../offline-packs/useRouteCoverage';
+
+/** Starts guidance and shows the Map tab. If part of the route has no offline map, it says so first. */
+export function FollowButton({ routeId }: { routeId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { guidance } = useRuntime();
+  const isFollowed = useStoreValue(guidance.store, (state) => state.routeId === routeId);
+  const coveredPercent = Math.floor((useRouteCoverage(routeId).fraction ?? 1) * 100);
+  const [isWarning, setIsWarning] = useState(false);
+  const showMap = () => navigation.popTo('Tabs', { screen: 'Map' });
+  const [followRoute, isStarting] = useAsyncAction(async () => {
+    setIsWarning(false);
+    if (await guidance.startGuidance(routeId)) showMap();
+  });
+
+  if (isFollowed && !isStarting)
+    return <Button isFlexible icon="map" label={t('routes.showGuidance')} onPress={showMap} />;
+
+  const shortfall = coveredPercent === 0 ? 'none' : 'partial';
+  return (
+    <>
+      <Button
+        isFlexible
+        icon="navigate"
+        label={t('routes.follow')}
+        isLoading={isStarting}
+        onPress={coveredPercent < 100 ? () => setIsWarning(true) : followRoute}
+      />
+      <Dialog
+        isOpen={isWarning}
+        icon="cloud-offline"
+        title={t(`routes.shortfall.${shortfall}`, { percent: coveredPercent })}
+        message={t('routes.shortfall.message')}
+        cancelLabel={t('routes.shortfall.cancel')}
+        confirmButton={{ label: t('routes.shortfall.confirm'), onPress: followRoute }}
+        onClose={() => setIsWarning(false)}
+      />
+    </>
+  );
+}
