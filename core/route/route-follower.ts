@@ -38,7 +38,7 @@ export interface FollowerState {
 
 export type RouteAlert = { type: 'offRoute'; target: GuidanceTarget } | { type: 'onRoute' } | { type: 'arrival' };
 
-const ARRIVAL_RADIUS_M = 25;
+export const ARRIVAL_RADIUS_M = 25;
 const MAX_ARRIVAL_OFFSET_M = 50;
 /** A recorded route often ends with this much GPS noise around one spot. */
 const MAX_ARRIVAL_REMAINING_M = 200;

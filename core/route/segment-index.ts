@@ -1,5 +1,6 @@
 import { normalizeSignedDeg, RADIANS_PER_DEGREE } from '../geo/angle';
 import { toLatLon } from '../geo/coordinate';
+import { interpolatePosition } from '../geo/interpolate-position';
 import { computeDistanceM } from '../geo/sphere';
 import type { Coordinate, LatLon } from '../geo/types';
 import { clampNumber, interpolateLinear } from '../math/number';
@@ -66,12 +67,9 @@ export function getEdge({ geometry, segmentEndFlags }: SegmentIndex, edgeIndex: 
 export function getEdgePosition(index: SegmentIndex, edgeIndex: number, ratio = 0): RoutePosition {
   const { start, end } = getEdge(index, edgeIndex);
   const startM = index.distancesM[edgeIndex] ?? 0;
-  return {
-    edgeIndex,
-    distanceAlongM: interpolateLinear(startM, index.distancesM[edgeIndex + 1] ?? startM, ratio),
-    lat: interpolateLinear(start[1], end[1], ratio),
-    lon: normalizeSignedDeg(start[0] + normalizeSignedDeg(end[0] - start[0]) * ratio),
-  };
+  const distanceAlongM = interpolateLinear(startM, index.distancesM[edgeIndex + 1] ?? startM, ratio);
+  const { lat, lon } = interpolatePosition(toLatLon(start), toLatLon(end), ratio);
+  return { lat, lon, edgeIndex, distanceAlongM };
 }
 
 /** `distanceAlongM` is clamped to the route. */

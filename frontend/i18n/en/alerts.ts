@@ -20,8 +20,8 @@ export const alerts = {
     isAlertVibrationEnabled: 'Vibration',
     isSpeechEnabled: 'Spoken alerts',
     isKeepScreenOnEnabled: 'Keep screen on',
-    test: 'Test',
-    testHint: 'Uses media volume, also on silent',
-    testTitles: { offRoute: 'Off-route alert', onRoute: 'Back-on-route alert', waypoint: 'Waypoint alert' },
+    test: 'Test alert: {{title}}',
+    testHint: 'Test an alert. It plays at media volume, even on silent.',
+    testTitles: { offRoute: 'Off route', onRoute: 'On route', waypoint: 'Waypoint' },
   },
 } as const;

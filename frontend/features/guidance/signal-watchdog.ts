@@ -1,0 +1,40 @@
+import { t } from 'i18next';
+import type { AlertsController } from '../alerts/alerts-controller';
+
+const SIGNAL_TIMEOUT_MS = 2 * 60_000;
+const NOTIFICATION_DELAY_MS = 5 * 60_000;
+const NOTIFICATION_ID = 'guidance-signal';
+
+/**
+ * Tells the user when fixes stop, because off-route alerts stop with them. The scheduled notification covers the cases
+ * in which no code runs: an ended process, and Android with the screen off.
+ */
+export function createSignalWatchdog(alerts: AlertsController) {
+  /** Null while disarmed. */
+  let lastFixAtMs: number | null = null;
+
+  function getText() {
+    return { title: t('guidance.signalLost.title'), body: t('guidance.signalLost.notification') };
+  }
+
+  async function recordFix(nowMs: number): Promise<void> {
+    if (lastFixAtMs === null) await alerts.cancelNotification(NOTIFICATION_ID);
+    lastFixAtMs = nowMs;
+    await alerts.postponeNotification({ id: NOTIFICATION_ID, timeMs: nowMs + NOTIFICATION_DELAY_MS, ...getText() });
+  }
+
+  /** Also removes the notification of an earlier process. The next `recordFix` arms the watchdog again. */
+  async function disarmWatchdog(): Promise<void> {
+    lastFixAtMs = null;
+    await alerts.cancelNotification(NOTIFICATION_ID);
+  }
+
+  async function checkSignal(nowMs: number, isRequired: boolean): Promise<void> {
+    if (lastFixAtMs === null) return;
+    if (isRequired && nowMs - lastFixAtMs < SIGNAL_TIMEOUT_MS) return;
+    await disarmWatchdog();
+    if (isRequired) await alerts.playAlert({ type: 'warning', notificationId: NOTIFICATION_ID, ...getText() });
+  }
+
+  return { recordFix, disarmWatchdog, checkSignal };
+}
