@@ -1,6 +1,6 @@
 import { createFixFilter } from './fix-filter';
 import type { SmoothedFix } from './fix-smoother';
-import { NO_SENSOR_VALUES, type Fix, type SensorSample, type SensorValues, type TrackPoint } from './types';
+import { NO_SENSOR_VALUES, type Fix, type SensorValues, type TrackPoint, type TrackRecord } from './types';
 
 /** Fix and packet times jitter, so a record that is this much early still counts as due. */
 const INTERVAL_TOLERANCE_MS = 250;
@@ -11,7 +11,7 @@ const SENSOR_FIELDS = ['hr', 'cadence', 'powerW', 'speedSensor'] as const;
 export function createSegmentBuilder(
   firstSegmentIndex: number,
   startMs: number,
-  emitRecord: (record: TrackPoint | SensorSample) => void,
+  emitRecord: (record: TrackRecord) => void,
 ) {
   const filter = createFixFilter();
   const sensorMaxima = { hr: 0, cadence: 0, powerW: 0, speedSensor: 0 };

@@ -9,6 +9,12 @@ export function createPermissionFlow(provider: LocationProvider, store: StoreApi
   async function refreshAccess(): Promise<void> {
     const access = await provider.readAccess();
     store.setState({ availability: getAvailability(access), isBackgroundGranted: access.isBackgroundGranted });
+    if (isAvailable() && store.getState().isPromptVisible) answerPrompt(true);
+  }
+
+  function answerPrompt(isAccepted: boolean): void {
+    store.setState({ isPromptVisible: false });
+    resolvePrompt?.(isAccepted);
   }
 
   function isAvailable(): boolean {
@@ -42,14 +48,8 @@ export function createPermissionFlow(provider: LocationProvider, store: StoreApi
       pendingRequest ??= runRequest().finally(() => (pendingRequest = null));
       return pendingRequest;
     },
-    /** Resolves to whether background access is granted. Updates work without it, but the system may end them. */
-    async requestBackgroundPermission(): Promise<boolean> {
-      await requestFromSystem('background');
-      return store.getState().isBackgroundGranted;
-    },
-    answerPrompt(isAccepted: boolean): void {
-      store.setState({ isPromptVisible: false });
-      resolvePrompt?.(isAccepted);
-    },
+    /** Updates continue in the background without it, but the system is more likely to end them. */
+    requestBackgroundPermission: () => requestFromSystem('background'),
+    answerPrompt,
   };
 }

@@ -45,7 +45,8 @@ export async function createRecordingController(featureContext: FeatureContext, 
 
   /** Asks for location first. Resolves to whether a recording exists afterwards. */
   async function startRecording(): Promise<boolean> {
-    if (!(await location.requestPermission())) return session !== null;
+    if (session) return true;
+    if (!(await location.requestPermission())) return false;
     await enqueueCommand(async () => {
       if (session) return;
       const fields = { id: services.generateId(), startedAtMs: services.clock.getNowMs() };

@@ -1,6 +1,6 @@
 import { UNKNOWN_MOTION, type LiveMotion } from '@tarnway/core/track/live-motion';
 import { EMPTY_LIVE_TRACK, type LiveTrack } from '@tarnway/core/track/live-track';
-import type { ActivityStatistics, SeriesPoint } from '@tarnway/core/track/types';
+import type { ActivityStatistics } from '@tarnway/core/track/types';
 
 type RecordingStatus = 'idle' | 'recording' | 'paused';
 
@@ -23,8 +23,6 @@ export interface RecordingState extends LiveMotion {
   elapsedS: number;
   /** The filtered elevation of the last point that has one. */
   ele: number | null;
-  /** Elevation against distance in meters, with a bounded length. */
-  elevationSeries: SeriesPoint[];
   liveTrack: LiveTrack;
   /** The latest gap, until the user dismisses it. */
   gap: RecordingGap | null;
@@ -44,7 +42,6 @@ export const IDLE_RECORDING_STATE: RecordingState = {
   statistics: null,
   elapsedS: 0,
   ele: null,
-  elevationSeries: [],
   liveTrack: EMPTY_LIVE_TRACK,
   gap: null,
   signalLostAtMs: null,

@@ -4,8 +4,9 @@ import { t } from 'i18next';
 const MIN_RUN_SPEED_MPS = 2;
 const MIN_BIKE_SPEED_MPS = 4.5;
 
-export function suggestActivityType({ avgSpeed, maxCadence }: ActivityStatistics): ActivityType {
-  if (maxCadence || avgSpeed >= MIN_BIKE_SPEED_MPS) return 'bike';
+export function suggestActivityType(statistics: ActivityStatistics | null): ActivityType {
+  const avgSpeed = statistics?.avgSpeed ?? 0;
+  if (statistics?.maxCadence || avgSpeed >= MIN_BIKE_SPEED_MPS) return 'bike';
   return avgSpeed >= MIN_RUN_SPEED_MPS ? 'run' : 'hike';
 }
 

@@ -1,6 +1,6 @@
 import { extendLiveTrack } from '@tarnway/core/track/live-track';
 import { getStatistics } from '@tarnway/core/track/statistics';
-import type { SensorSample, TrackPoint } from '@tarnway/core/track/types';
+import { isTrackPoint, type TrackRecord } from '@tarnway/core/track/types';
 import { t } from 'i18next';
 import pLimit from 'p-limit';
 import type { Activity, TrackChanges } from '../../database/track-repository';
@@ -15,10 +15,6 @@ const NOTIFICATION_ID = 'recording-storage';
 
 export type TrackWriter = Awaited<ReturnType<typeof createTrackWriter>>;
 
-function isTrackPoint(record: TrackPoint | SensorSample): record is TrackPoint {
-  return 'lat' in record;
-}
-
 /** Commits records, and publishes them only then. While commits fail, records wait in memory for the next attempt. */
 export async function createTrackWriter(
   { store, trackRepository, alerts }: RecordingContext,
@@ -26,7 +22,7 @@ export async function createTrackWriter(
   initialActivity: Activity,
 ) {
   const enqueueCommit = pLimit(1);
-  const pendingRecords: (TrackPoint | SensorSample)[] = [];
+  const pendingRecords: TrackRecord[] = [];
   let requiredState: TrackChanges['state'];
   let activity = initialActivity;
   let liveTrack = await checkpoint.restoreLiveTrack(activity);
@@ -35,7 +31,6 @@ export async function createTrackWriter(
     store.setState(({ ele }) => ({
       statistics: getStatistics(activity.accumulator),
       ele: liveTrack.lastPoint?.ele ?? ele,
-      elevationSeries: liveTrack.elevationSeries,
       liveTrack,
     }));
   }
@@ -82,7 +77,7 @@ export async function createTrackWriter(
 
   publishTrack();
   return {
-    addRecord(record: TrackPoint | SensorSample): void {
+    addRecord(record: TrackRecord): void {
       if (pendingRecords.length < MAX_PENDING_RECORD_COUNT) pendingRecords.push(record);
     },
     /** The next commit stores `state`. */

@@ -38,7 +38,7 @@ export const location = {
       message: 'Location is switched off for every app on this phone. Turn it on in your phone’s settings.',
     },
   },
-  actions: { continue: 'Continue', notNow: 'Not now', allow: 'Allow', turnOn: 'Turn on location' },
+  actions: { continue: 'Continue', allow: 'Allow' },
   benefits: {
     record: { title: 'Record your track', message: 'Also with the screen off and no signal' },
     guide: { title: 'Stay on the route', message: 'Hear an alert when you stray' },
@@ -54,9 +54,12 @@ export const location = {
     title: 'Keep recording in your pocket',
     message: 'Android can close apps to save battery. Exempt Tarnway, so that it keeps running with the screen off.',
     steps: {
-      open: 'Open the battery settings and show all apps.',
-      exempt: 'Choose Tarnway, then “Unrestricted” or “Don’t optimize”.',
-      vendor: 'On Samsung, Xiaomi and Huawei phones, also take Tarnway off the list of sleeping apps.',
+      open: { title: '1. Find Tarnway', message: 'Open the battery settings and show all apps' },
+      exempt: { title: '2. Let it run', message: 'Choose “Unrestricted” or “Don’t optimize”' },
+      vendor: {
+        title: '3. Check sleeping apps',
+        message: 'Samsung, Xiaomi and Huawei phones have a list of their own',
+      },
     },
     action: 'Open battery settings',
   },

@@ -1,4 +1,83 @@
-// SKELETON
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import type { RecordingGap } from '../../features/recording/recording-state';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { formatClockTime, formatTimeSpan } from '../../i18n/formatter';
+import { BackgroundWarning } from './BackgroundWarning';
+import { useLocationProblem } from './useLocationProblem';
+
+function GapBanner({ gap: { cause, startMs, endMs } }: { gap: RecordingGap }) {
+  const { t } = useTranslation();
+  const [dismissGap] = useAsyncAction(useRuntime().recording.dismissGap);
+  const times = {
+    start: formatClockTime(startMs),
+    end: formatClockTime(endMs),
+    duration: formatTimeSpan((endMs - startMs) / 1000),
+  };
+  return (
+    <Notice
+      isFloating
+      icon="time"
+      tone="premium"
+      title={t(`recording.gap.${cause}.title`, times)}
+      message={t(`recording.gap.${cause}.message`, times)}
+      onDismiss={dismissGap}
+    />
+  );
+}
+
+function LocationBanner() {
+  const isBackgroundGranted = useStoreValue(useRuntime().location.store, (state) => state.isBackgroundGranted);
+  const problem = useLocationProblem();
+  if (!problem) return isBackgroundGranted ? null : <BackgroundWarning />;
+  const { title, message, action } = problem;
+  return <Notice isFloating icon="location" tone="danger" title={title} message={message} actions={[action]} />;
+}
+
 export function RecordingBanners() {
-  return null;
+  const { t } = useTranslation();
+  const { recording, guidance } = useRuntime();
+  const isGuiding = useStoreValue(guidance.store, (state) => state.status !== 'idle');
+  const { status, gap, signalLostAtMs, pauseMonitor, storageFault } = useStoreValue(recording.store, (state) => ({
+    status: state.status,
+    gap: state.gap,
+    signalLostAtMs: state.signalLostAtMs,
+    pauseMonitor: state.pauseMonitor,
+    storageFault: state.storageFault,
+  }));
+  return (
+    <>
+      {storageFault && (
+        <Notice
+          isFloating
+          icon="save"
+          tone="danger"
+          title={t(`recording.storageFault.${storageFault}`)}
+          message={t('recording.storageFault.message')}
+        />
+      )}
+      {pauseMonitor === 'movementDetected' && (
+        <Notice
+          isFloating
+          icon="pause"
+          tone="danger"
+          title={t('recording.movingWhilePaused.title')}
+          message={t('recording.movingWhilePaused.message')}
+        />
+      )}
+      {(status !== 'idle' || isGuiding) && <LocationBanner />}
+      {signalLostAtMs !== null && (
+        <Notice
+          isFloating
+          icon="warning"
+          tone="danger"
+          title={t('recording.signalLost.titleSince', { time: formatClockTime(signalLostAtMs) })}
+          message={t('recording.signalLost.message')}
+        />
+      )}
+      {gap && signalLostAtMs === null && <GapBanner gap={gap} />}
+    </>
+  );
 }

@@ -1,0 +1,62 @@
+import { readTrackFile } from '@tarnway/core/formats/read-track-file';
+import type { Fix } from '@tarnway/core/track/types';
+import { csvParse } from 'd3-dsv';
+import { z } from 'zod';
+
+/** Track files carry no accuracy. */
+const ASSUMED_ACCURACY_M = 5;
+
+const numberSchema = z.string().trim().min(1).transform(Number).pipe(z.number());
+const optionalNumberSchema = z.union([
+  z
+    .string()
+    .trim()
+    .max(0)
+    .optional()
+    .transform(() => null),
+  numberSchema,
+]);
+
+const rowSchema = z.object({
+  time: z
+    .string()
+    .trim()
+    .pipe(z.iso.datetime({ offset: true })),
+  lat: numberSchema.pipe(z.number().min(-90).max(90)),
+  lon: numberSchema.pipe(z.number().min(-180).max(180)),
+  ele: optionalNumberSchema,
+  accuracyM: optionalNumberSchema,
+  speedMps: optionalNumberSchema,
+});
+
+function parseCsvFixes(text: string): Fix[] {
+  return csvParse(text.trim()).map((row, rowIndex) => {
+    const { data, error } = rowSchema.safeParse(row);
+    if (error) throw new Error(`CSV line ${rowIndex + 2} is invalid:\n${z.prettifyError(error)}`);
+    const { time, accuracyM, ...values } = data;
+    return { ...values, timeMs: Date.parse(time), accuracyM: accuracyM ?? ASSUMED_ACCURACY_M, courseDeg: null };
+  });
+}
+
+async function readTrackSegments(bytes: Uint8Array): Promise<Fix[][]> {
+  const { lines } = await readTrackFile(bytes);
+  return lines
+    .filter(({ kind }) => kind === 'track')
+    .flatMap(({ points }) => {
+      const segments: Fix[][] = [];
+      for (const { lat, lon, ele, timeMs, segmentIndex } of points) {
+        if (timeMs === null) continue;
+        const fix = { lat, lon, ele, timeMs, accuracyM: ASSUMED_ACCURACY_M, speedMps: null, courseDeg: null };
+        (segments[segmentIndex] ??= []).push(fix);
+      }
+      return segments;
+    });
+}
+
+/** Reads a track file, or a CSV of `time,lat,lon,ele,accuracyM,speedMps`, as one array of fixes per segment. */
+export async function readFixFile(fileName: string, bytes: Uint8Array): Promise<Fix[][]> {
+  const isCsv = fileName.toLowerCase().endsWith('.csv');
+  const segments = isCsv ? [parseCsvFixes(new TextDecoder().decode(bytes))] : await readTrackSegments(bytes);
+  if (segments.flat().length === 0) throw new Error(`file ${fileName} has no track point with a time`);
+  return segments;
+}
