@@ -50,7 +50,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['**/*.cjs', 'dev/index.ts', '**/*.phone.test.{ts,tsx}'],
+    files: ['**/*.cjs', 'dev/index.ts', 'frontend/adapters/expo-location-fix.ts', '**/*.phone.test.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
@@ -69,5 +69,5 @@ export default defineConfig(
     );
   }),
   restrictImports(['frontend/index.ts', 'frontend/adapters/**'], PHONE_RESTRICTIONS),
-  restrictImports(['frontend/*.config.*', 'frontend/config-plugins/**'], [DEV, BACKEND]),
+  restrictImports(['frontend/*.config.*', 'frontend/{config-plugins,scripts}/**'], [DEV, BACKEND]),
 );

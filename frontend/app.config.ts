@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 import { BLOCKED_ANDROID_PERMISSIONS } from './config-plugins/blocked-permissions';
+import { ANDROID_INTENT_FILTERS, IOS_DOCUMENT_INFO_PLIST } from './config-plugins/document-types';
 import packageManifest from './package.json';
 import { brandColors, darkTheme, lightTheme } from './styles/theme';
 
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: environment.TARNWAY_APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: { ...IOS_DOCUMENT_INFO_PLIST, UIBackgroundModes: ['audio'] },
   },
   android: {
     package: environment.TARNWAY_APP_ID,
@@ -49,6 +50,7 @@ const config: ExpoConfig = {
     },
     // expo-task-manager delivers each fix as a persisted job, which requires RECEIVE_BOOT_COMPLETED.
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'HIGH_SAMPLING_RATE_SENSORS'],
+    intentFilters: ANDROID_INTENT_FILTERS,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [

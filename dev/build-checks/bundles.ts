@@ -7,7 +7,8 @@ import { runExpo } from './run-expo';
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY_NAME = '.cache/phone-export';
 const OUTPUT_DIRECTORY = fileURLToPath(new URL(`../../frontend/${OUTPUT_DIRECTORY_NAME}`, import.meta.url));
-const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|backend)\/|node_modules\/(@tarnway\/dev|leaflet|sql\.js|react-native-web)\//;
+const FORBIDDEN_SOURCE_PATTERN =
+  /^\/?(dev|backend)\/|node_modules\/(@tarnway\/dev|leaflet|maplibre-gl|sql\.js|react-native-web)\//;
 
 interface ExportedFiles {
   bundle: string;
@@ -33,11 +34,16 @@ function checkProductionExport(platform: string, { bundle, assets }: ExportedFil
     sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
     [],
   );
+  const htmlAssets = assets.filter((asset) => asset.ext === 'html').map((asset) => readExportedText(asset.path));
+  assert.ok(
+    htmlAssets.some((html) => html.includes('maplibregl-canvas')),
+    `${platform} export lacks the 3D viewer`,
+  );
   const assetPaths = [...new Set(assets.map((asset) => asset.path))];
   console.log(`${platform}: bundle ${formatTotalSize([bundle])}, assets ${formatTotalSize(assetPaths)}`);
 }
 
-/** Throws if a production bundle contains dev code, or if the dev entry does not bundle for a phone. */
+/** Throws if a production bundle contains dev code or lacks the 3D viewer, or if the dev entry does not bundle for a phone. */
 export function checkBundles(): void {
   const exportArguments = [
     'export',

@@ -11,6 +11,7 @@ export function createFakeSystemLauncher() {
 
   const systemLauncher: SystemLauncher = {
     openAppSettings: () => appendLogEntry('Opened app settings'),
+    openLocationSettings: () => appendLogEntry('Opened location settings'),
     openBatterySettings: () => appendLogEntry('Opened battery settings'),
     openUrl: (url) => appendLogEntry(`Opened ${url}`),
     shareText: (text) => appendLogEntry(`Shared ${text}`),

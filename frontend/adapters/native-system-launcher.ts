@@ -1,9 +1,13 @@
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { SystemLauncher } from '../services/system-launcher';
 
 export function createNativeSystemLauncher(): SystemLauncher {
   return {
     openAppSettings: () => Linking.openSettings(),
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
     openBatterySettings: () => Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'),
     openUrl: (url) => Linking.openURL(url),
     async shareText(text) {
