@@ -4,7 +4,7 @@ function isAfter(first: TrackRecord, second: TrackRecord): boolean {
   return (first.segmentIndex - second.segmentIndex || first.timeMs - second.timeMs) > 0;
 }
 
-/** Merges two streams of pages by segment and time, keeping the order within each. At a tie the sample is first. */
+/** Merges two streams of pages by segment and time, keeping the order within each. At a tie the point is first. */
 export async function* mergeRecordPages(
   pointPages: AsyncIterator<TrackPoint[], void>,
   samplePages: AsyncIterator<SensorSample[], void>,
@@ -29,12 +29,12 @@ function takeMergedRecords(points: TrackPoint[], samples: SensorSample[]): Track
   let [point] = points;
   let [sample] = samples;
   while (point && sample) {
-    if (isAfter(sample, point)) {
-      records.push(point);
-      point = points[++pointIndex];
-    } else {
+    if (isAfter(point, sample)) {
       records.push(sample);
       sample = samples[++sampleIndex];
+    } else {
+      records.push(point);
+      point = points[++pointIndex];
     }
   }
   points.splice(0, pointIndex);

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FooterAction } from '../../components/FooterAction';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { SavedActivity } from '../../features/activities/types';
@@ -38,9 +37,7 @@ export const ActivityFooter = memo(function ActivityFooter({ activity }: { activ
         isLoading={isExporting}
         onPress={exportGpx}
       />
-      <View>
-        <UploadButton activityId={id} />
-      </View>
+      <UploadButton activityId={id} />
     </>
   );
 });

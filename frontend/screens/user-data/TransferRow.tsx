@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,45 +8,54 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { spacing } from '../../styles/tokens';
 
-interface TransferRowProps extends Pick<ListRowProps, 'icon' | 'tone' | 'onPress'> {
+interface ProgressRowProps extends Pick<ListRowProps, 'icon' | 'tone'> {
   operation: 'export' | 'restore';
 }
 
-/** Starts an export or restore, and shows its progress in place, so that the rest of the app stays usable. */
-export function TransferRow({ operation, onPress, ...badgeProps }: TransferRowProps) {
+function ProgressRow({ operation, icon, tone }: ProgressRowProps) {
   const { t } = useTranslation();
   const { userData } = useRuntime();
-  const state = useStoreValue(userData.store, (current) => current);
-  if (state.operation !== operation) {
-    return (
-      <ListRow
-        {...badgeProps}
-        title={t(`userData.${operation}.title`)}
-        subtitle={t(`userData.${operation}.subtitle`)}
-        isDisabled={state.operation !== null}
-        onPress={onPress}
-      />
-    );
-  }
+  const { percent, isCanceling } = useStoreValue(userData.store, (state) => state);
+  // The system suspends the work after the screen locks.
+  useKeepAwake('user-data', { suppressDeactivateWarnings: true });
   const title = t(`userData.${operation}.running`);
   return (
     <ListRow
-      {...badgeProps}
+      icon={icon}
+      tone={tone}
       title={title}
-      subtitle={t('userData.percent', { percent: state.percent })}
+      subtitle={t('userData.percent', { percent })}
       accessory={
         <Button
           size="small"
           variant="outlined"
           label={t('common.actions.cancel')}
-          isLoading={state.isCanceling}
+          isDisabled={isCanceling}
           onPress={userData.cancelOperation}
         />
       }
     >
       <View style={{ marginVertical: spacing.xs }}>
-        <ProgressBar fraction={state.percent / 100} label={title} tone={badgeProps.tone} />
+        <ProgressBar fraction={percent / 100} label={title} tone={tone} />
       </View>
     </ListRow>
+  );
+}
+
+/** Starts an export or restore, and shows its progress in place, so that the rest of the app stays usable. */
+export function TransferRow({ onPress, ...rowProps }: ProgressRowProps & { onPress(): void }) {
+  const { t } = useTranslation();
+  const runningOperation = useStoreValue(useRuntime().userData.store, (state) => state.operation);
+  const { operation, icon, tone } = rowProps;
+  if (runningOperation === operation) return <ProgressRow {...rowProps} />;
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(`userData.${operation}.title`)}
+      subtitle={t(`userData.${operation}.subtitle`)}
+      isDisabled={runningOperation !== null}
+      onPress={onPress}
+    />
   );
 }

@@ -1,0 +1,302 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { readTrackFile } from '@tarnway/core/formats/read-track-file';
+import { exportArchive, readUserData, restoreArchive } from '@tarnway/dev/testing/backup';
+import { createFileSqlDriver } from '@tarnway/dev/testing/file-sql-driver';
+import { createPoint, generateWalk } from '@tarnway/dev/testing/generate-track';
+import { countRows } from '@tarnway/dev/testing/stored-activities';
+import { startTestApp } from '@tarnway/dev/testing/test-app';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { UserError } from '../errors/user-error';
+import { DATA_FILE_NAME } from './backup-format';
+
+const TABLE_NAMES = ['activities', 'track_points', 'sensor_samples', 'routes', 'route_chunks', 'waypoints'];
+const WAYPOINT = { name: 'Hidden spring', kind: 'water', note: '', lat: 46.5, lon: 8.3 } as const;
+const MAP_SOURCE = {
+  name: 'Club map',
+  attribution: '',
+  maxZoom: 16,
+  tileSize: 256,
+  averageTileByteCount: 9000,
+  samplePosition: { lat: 0, lon: 0 },
+};
+
+async function startFilledApp(options = {}) {
+  const app = await startTestApp(options);
+  const { activities, routes, waypoints, settings, mapSources } = app.runtime;
+  await activities.importActivity({ name: 'Ridge walk', type: 'hike', points: generateWalk(2000) });
+  await activities.importActivity({ name: 'ridge/walk', type: 'run', points: generateWalk(5) });
+  await routes.createRoute(
+    {
+      name: 'Loop',
+      source: 'import',
+      geometry: [
+        [8.3, 46.5],
+        [8.4, 46.6],
+      ],
+      segmentStartIndexes: [0],
+    },
+    [WAYPOINT],
+  );
+  await waypoints.createWaypoint({ ...WAYPOINT, routeId: null });
+  await mapSources.addCustomSource({ ...MAP_SOURCE, urlTemplate: 'https://tiles.example/{z}/{x}/{y}.png' });
+  await settings.updateSettings({ units: 'imperial' });
+  return app;
+}
+
+async function expectFreshInstall({ runtime }) {
+  expect(await Promise.all(TABLE_NAMES.map((tableName) => countRows(runtime, tableName)))).toEqual(
+    TABLE_NAMES.map(() => 0),
+  );
+  expect([runtime.settings.store.getState().units, runtime.mapSources.listCustomSources()]).toEqual(['metric', []]);
+}
+
+function cancelAtPercent({ userData }, minPercent) {
+  userData.store.subscribe(
+    ({ percent, isCanceling }) => percent >= minPercent && !isCanceling && userData.cancelOperation(),
+  );
+}
+
+const readDataFile = (bytes) => strFromU8(unzipSync(bytes)[DATA_FILE_NAME]);
+const zipDataFile = (text) => zipSync({ [DATA_FILE_NAME]: strToU8(text) }, { level: 1 });
+
+let archive;
+let expectedData;
+
+beforeAll(async () => {
+  const app = await startFilledApp();
+  archive = await exportArchive(app);
+  expectedData = await readUserData(app.runtime);
+});
+
+describe('export', () => {
+  it('has a GPX file with a distinct, safe name for each item', () => {
+    expect(Object.keys(unzipSync(archive)).map((path) => path.replace(/2027-06-1\d/, 'DATE'))).toEqual([
+      DATA_FILE_NAME,
+      'activities/DATE Ridge walk.gpx',
+      'activities/DATE ridge walk (2).gpx',
+      'routes/Loop.gpx',
+      'waypoints.gpx',
+    ]);
+  });
+
+  it('has every point in the GPX file of an activity', async () => {
+    expect((await readTrackFile(Object.values(unzipSync(archive))[1])).lines[0].points).toHaveLength(2000);
+  });
+
+  it.each([
+    'https://tiles.example/{z}/{x}/{y}.png?apikey=k3y',
+    'https://tiles.example/k3y0123456789abcdef0123/{z}/{x}/{y}.png',
+  ])('leaves out the map source %s, and says so', async (urlTemplate) => {
+    const app = await startTestApp();
+    await app.runtime.mapSources.addCustomSource({ ...MAP_SOURCE, urlTemplate });
+    expect(readDataFile(await exportArchive(app))).not.toContain('k3y');
+    expect(app.runtime.toasts.store.getState().toast.message).toContain('left out');
+  });
+
+  it('leaves no file after a cancellation', async () => {
+    const { runtime, fileStorage } = await startFilledApp();
+    cancelAtPercent(runtime, 50);
+    await runtime.userData.exportData();
+    expect([fileStorage.sharedFiles, fileStorage.listAllPaths()]).toEqual([[], []]);
+  });
+
+  it('fails instead of writing part of an activity that is trimmed meanwhile', async () => {
+    const { runtime, standIns } = await startFilledApp();
+    const [, { id }] = await runtime.activities.listActivities();
+    vi.spyOn(standIns.clock, 'yieldToEventLoop').mockImplementationOnce(() =>
+      runtime.activities.trimActivity(id, { startS: 0, endS: 10 }),
+    );
+    await expect(runtime.userData.exportData()).rejects.toThrow('changed during the export');
+  });
+});
+
+describe('restore', () => {
+  it('brings everything to another phone', async () => {
+    const app = await startTestApp();
+    expect(await restoreArchive(app, archive)).toEqual({ activityCount: 2, routeCount: 1, waypointCount: 2 });
+    expect(await readUserData(app.runtime)).toEqual(expectedData);
+  });
+
+  it('adds nothing the second time', async () => {
+    const app = await startTestApp();
+    await restoreArchive(app, archive);
+    expect(await restoreArchive(app, archive)).toEqual({ activityCount: 0, routeCount: 0, waypointCount: 0 });
+    expect(await readUserData(app.runtime)).toEqual(expectedData);
+  });
+
+  it('brings back an activity whose Undo is still showing', async () => {
+    const app = await startTestApp();
+    await restoreArchive(app, archive);
+    await app.runtime.activities.deleteActivity(expectedData.activities[0].id);
+    await restoreArchive(app, archive);
+    await app.runtime.toasts.expireToast();
+    expect(await readUserData(app.runtime)).toEqual(expectedData);
+  });
+
+  it('reads an archive that was zipped again, uncompressed and with a top directory', async () => {
+    const rezipped = zipSync({ backup: unzipSync(archive) }, { level: 0 });
+    expect(await restoreArchive(await startTestApp(), rezipped)).toMatchObject({ activityCount: 2 });
+  });
+
+  it('grants no subscription', async () => {
+    const app = await startTestApp();
+    await restoreArchive(
+      app,
+      zipDataFile(readDataFile(archive).replace('"units"', '"subscriptionActive":true,"units"')),
+    );
+    expect(app.runtime.settings.store.getState().subscriptionActive).toBe(false);
+  });
+
+  it('changes nothing after a cancellation', async () => {
+    const app = await startTestApp();
+    cancelAtPercent(app.runtime, 50);
+    expect(await restoreArchive(app, archive)).toBeNull();
+    await expectFreshInstall(app);
+  });
+
+  it('changes nothing if the process dies', async () => {
+    const app = await startTestApp();
+    const restartedApp = new Promise((resolve) =>
+      app.runtime.userData.store.subscribe(({ percent }) => percent === 100 && resolve(app.restartProcess())),
+    );
+    void restoreArchive(app, archive);
+    await expectFreshInstall(await restartedApp);
+  });
+
+  const editDataFile = (pattern, replacement) => () => zipDataFile(readDataFile(archive).replace(pattern, replacement));
+
+  function changeStoredName() {
+    const bytes = Buffer.from(zipSync(unzipSync(archive), { level: 0 }));
+    bytes.write('B', bytes.indexOf('Ridge walk'));
+    return bytes;
+  }
+
+  function understateSize() {
+    const bytes = Buffer.from(zipDataFile(readDataFile(archive)));
+    bytes.writeUInt32LE(1000, bytes.lastIndexOf('PK\x01\x02') + 24);
+    return bytes;
+  }
+
+  it.each([
+    ['an empty file', () => new Uint8Array(), 'isn’t a Tarnway backup'],
+    ['another zip file', () => zipSync({ 'a.gpx': strToU8('<gpx/>') }), 'isn’t a Tarnway backup'],
+    ['a truncated archive', () => archive.slice(0, -100), 'damaged'],
+    ['a changed letter that only the checksum shows', changeStoredName, 'damaged'],
+    ['a data file without its end line', editDataFile('{"kind":"end"}\n', ''), 'damaged'],
+    ['a latitude above 90', editDataFile('[8.4,46.6]', '[8.4,96.6]'), 'damaged'],
+    ['a segment beyond the route', editDataFile('"segmentStartIndexes":[0]', '"segmentStartIndexes":[0,2]'), 'damaged'],
+    ['a waypoint of an unknown route', editDataFile('"routeId":null', '"routeId":"x"'), 'damaged'],
+    ['a deeply nested line', editDataFile('{"kind":"end"}', '['.repeat(500_000) + ']'.repeat(500_000)), 'damaged'],
+    ['a line of 3 million characters', editDataFile('{"kind":"end"}', `{"kind":"end"${' '.repeat(3e6)}}`), 'damaged'],
+    ['a newer version', editDataFile('"version":1', '"version":2'), 'newer version'],
+    ['an entry that inflates 1,000 times', () => zipDataFile(' '.repeat(40e6)), 'larger than'],
+    ['an entry that is larger than it declares', understateSize, 'damaged'],
+  ])('refuses %s and changes nothing', { timeout: 60_000 }, async (_, createArchive, expectedMessage) => {
+    const app = await startTestApp();
+    await expect(restoreArchive(app, createArchive())).rejects.toThrow(expectedMessage);
+    await expectFreshInstall(app);
+  });
+
+  it('restores all or nothing after a change to any byte', { timeout: 60_000 }, async () => {
+    const app = await startTestApp();
+    await app.runtime.activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(5) });
+    const expected = await readUserData(app.runtime);
+    const original = zipDataFile(readDataFile(await exportArchive(app)));
+    const property = fc.asyncProperty(
+      fc.nat(original.length - 1),
+      fc.integer({ min: 1, max: 255 }),
+      async (index, mask) => {
+        await app.runtime.userData.wipeData();
+        const result = await restoreArchive(app, original.with(index, original[index] ^ mask)).catch((error) => error);
+        if (result instanceof UserError) await expectFreshInstall(app);
+        else expect(await readUserData(app.runtime)).toEqual(expected);
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+});
+
+describe('wipe', () => {
+  it('leaves a fresh install, without cached exports', async () => {
+    const app = await startFilledApp();
+    await exportArchive(app);
+    await app.runtime.userData.wipeData();
+    await expectFreshInstall(await app.restartProcess());
+    expect(app.fileStorage.listAllPaths()).toEqual([]);
+  });
+
+  it('ends a recording', async () => {
+    const app = await startTestApp();
+    await app.runtime.recording.startRecording();
+    await app.standIns.clock.advanceSeconds(5);
+    await app.runtime.userData.wipeData();
+    await app.standIns.clock.advanceSeconds(5);
+    await expectFreshInstall(app);
+  });
+
+  it('ends a running restore first', async () => {
+    const app = await startTestApp();
+    const isHalfway = new Promise((resolve) =>
+      app.runtime.userData.store.subscribe(({ percent }) => percent > 30 && resolve(true)),
+    );
+    const restore = restoreArchive(app, archive);
+    await isHalfway;
+    await Promise.all([app.runtime.userData.wipeData(), restore]);
+    await expectFreshInstall(app);
+  });
+
+  it('deletes the rest and reports the failure if one feature fails', async () => {
+    const app = await startFilledApp();
+    vi.spyOn(app.runtime.sensors, 'wipeData').mockRejectedValue(new Error('disconnect failed'));
+    await expect(app.runtime.userData.wipeData()).rejects.toThrow('disconnect failed');
+    await expectFreshInstall(app);
+  });
+
+  it('leaves no deleted text in the database files', async () => {
+    const directory = mkdtempSync(join(tmpdir(), 'tarnway-wipe-'));
+    onTestFinished(() => rmSync(directory, { recursive: true }));
+    const hasUserText = () =>
+      readdirSync(directory).some((name) =>
+        /Ridge walk|Hidden spring/.test(readFileSync(join(directory, name), 'latin1')),
+      );
+    const app = await startFilledApp({ services: { sqlDriver: createFileSqlDriver(join(directory, 'tarnway.db')) } });
+    expect(hasUserText()).toBe(true);
+    await app.runtime.userData.wipeData();
+    expect(hasUserText()).toBe(false);
+  });
+});
+
+describe.each([
+  ['an export', (app) => exportArchive(app)],
+  ['a restore', (app) => restoreArchive(app, archive)],
+  [
+    'an activity import',
+    ({ runtime }) => runtime.activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(3000) }),
+  ],
+  [
+    'a GPX export',
+    async ({ runtime }) => runtime.activities.exportActivity((await runtime.activities.listActivities())[1].id),
+  ],
+])('a recording during %s', (_, runWork) => {
+  it('commits a fix between every two chunks, and loses none', async () => {
+    const app = await startFilledApp();
+    const { recording, activities } = app.runtime;
+    await recording.startRecording();
+    let fixCount = 0;
+    vi.spyOn(app.standIns.clock, 'yieldToEventLoop').mockImplementation(async () => {
+      const { lat, lon, timeMs } = createPoint(++fixCount, 5 * fixCount);
+      app.standIns.clock.store.setState({ nowMs: timeMs });
+      await app.standIns.locationProvider.emitFixes([
+        { lat, lon, timeMs, ele: 1000, accuracyM: 4, speedMps: 5, courseDeg: 0 },
+      ]);
+    });
+    await runWork(app);
+    const { statistics } = await activities.readActivity(await recording.saveRecording({ name: 'Ride', type: 'bike' }));
+    expect(fixCount).toBeGreaterThan(4);
+    expect(statistics.pointCount).toBe(fixCount);
+  });
+});
