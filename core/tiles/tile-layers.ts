@@ -57,22 +57,31 @@ function computePackPriority(pack: OfflinePack, { viewport, selectedSource }: Ti
   return 2 + pack.maxZoom + (pack.sourceId === selectedSource.id ? SELECTED_SOURCE_PRIORITY : 0);
 }
 
+/** Bottom first: by the priority of their source, then by detail. */
+function listVisiblePacks(input: TileLayerInput): OfflinePack[] {
+  const packs = input.packs.filter(
+    (pack) => !isPackLocked(pack, input.subscriptionActive) && intersectsBox(pack.bbox, input.viewport.bounds),
+  );
+  const sourcePriorities = new Map<string, number>();
+  const getPriority = (pack: OfflinePack) => sourcePriorities.get(pack.sourceId) ?? 0;
+  for (const pack of packs) {
+    sourcePriorities.set(pack.sourceId, Math.max(getPriority(pack), computePackPriority(pack, input)));
+  }
+  return packs.sort((first, second) => getPriority(first) - getPriority(second) || first.maxZoom - second.maxZoom);
+}
+
 /** Packs of one source share a directory, so they need only one layer for each distinct `maxZoom`. */
 function buildPackLayers(input: TileLayerInput): TileLayerDescriptor[] {
-  const visiblePacks = input.packs
-    .filter((pack) => !isPackLocked(pack, input.subscriptionActive) && intersectsBox(pack.bbox, input.viewport.bounds))
-    .map((pack) => ({ ...pack, priority: computePackPriority(pack, input) }))
-    .sort((first, second) => first.priority - second.priority || first.maxZoom - second.maxZoom);
   const settledTileCount = input.packs.reduce(
     (count, pack) => count + (pack.state === 'downloading' ? 0 : pack.storedTileCount),
     0,
   );
   const layers = new Map<string, TileLayerDescriptor>();
-  for (const { sourceId, minZoom: packMinZoom, maxZoom: maxNativeZoom, tileSize, attribution } of visiblePacks) {
+  for (const { sourceId, minZoom: packMinZoom, maxZoom: maxNativeZoom, tileSize, attribution } of listVisiblePacks(
+    input,
+  )) {
     const key = `${sourceId}/${maxNativeZoom}`;
     const minZoom = Math.min(packMinZoom, layers.get(key)?.minZoom ?? Infinity);
-    // Reinsertion moves the layer to the position of its pack with the highest priority.
-    layers.delete(key);
     layers.set(
       key,
       createDescriptor({ kind: 'pack', sourceId, minZoom, maxNativeZoom, tileSize, attribution }, settledTileCount),

@@ -4,7 +4,7 @@ import { getMaxZoom } from '@tarnway/core/tiles/map-source';
 import type { MapSource } from '@tarnway/core/tiles/types';
 
 const SAMPLE_AREA_BOUNDS: BoundingBox = [7.3, 45.9, 9.4, 47.2];
-const SAMPLE_POSITION = { lat: 46.56, lon: 8.34 };
+const SAMPLE_POSITION = { lat: 46.5687, lon: 8.3358 };
 
 /** The other regional sources keep their real coverage, so that the preview also has the out-of-coverage states. */
 const SAMPLE_AREA_SOURCE_IDS = ['ign-france', 'ign-france-aerial', 'basemap-at'];

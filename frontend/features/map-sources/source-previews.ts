@@ -11,7 +11,7 @@ import { UserError } from '../errors/user-error';
 import { ignoreDiskFull } from '../errors/ignore-disk-full';
 import { requestTile } from './request-tile';
 
-const PREVIEW_ZOOM = 13;
+const PREVIEW_ZOOM = 14;
 const THUMBNAIL_DIRECTORY = 'cache/map-thumbnails';
 
 /** A preview tile of water or ice is far smaller than the average. */

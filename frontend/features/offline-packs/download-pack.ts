@@ -8,7 +8,7 @@ import { fillUrlTemplate } from '@tarnway/core/tiles/url-template';
 import type { Services } from '../../services/services';
 import { isDiskFullError } from '../errors/user-error';
 import { getTilePath } from './pack-tile-source';
-import { deleteImageCopies, findRepeatedImage, hasEnclosedTile } from './tile-checks';
+import { deleteImageCopies, findRepeatedImage, hasMissingTiles } from './tile-checks';
 import type { FetchTile } from './tile-fetcher';
 import { scanStoredTiles } from './tile-files';
 
@@ -57,6 +57,7 @@ export async function downloadPack(services: Services, job: DownloadJob): Promis
   const { signal } = abortController;
   const { mapTileKeys, elevationTileKeys, progress } = await scanPack(services, pack);
   const failures: { fatal: PackFailure | null; lastTile: PackFailure | null } = { fatal: null, lastTile: null };
+  const absentTilesByZoom: TileAddress[][] = [];
   let consecutiveFailureCount = 0;
   let maxStoredZoom: number | null = null;
 
@@ -118,16 +119,20 @@ export async function downloadPack(services: Services, job: DownloadJob): Promis
     const absentTiles = await downloadRanges(source, ranges, mapTileKeys);
     if (signal.aborted) return;
     if (absentTiles.length < countTiles(ranges)) maxStoredZoom = z;
-    const isMissingTiles =
-      z <= getWorldwideMaxZoom(source) ? absentTiles.length > 0 : hasEnclosedTile(absentTiles, ranges);
-    if (isMissingTiles) failures.lastTile ??= 'missingTiles';
+    absentTilesByZoom.push(absentTiles);
     const repeatedImage = await findRepeatedImage(fileStorage, { sourceId: source.id, ranges });
     if (repeatedImage) await rejectRepeatedImage(repeatedImage, z);
   }
 
   function getFailure(): PackFailure | null {
     if (signal.aborted) return failures.fatal;
-    return maxStoredZoom === null ? 'noTiles' : failures.lastTile;
+    if (failures.lastTile) return failures.lastTile;
+    if (maxStoredZoom === null) return 'noTiles';
+    const absentTiles = absentTilesByZoom.flat();
+    const worldwideMaxZoom = getWorldwideMaxZoom(source);
+    const isIncomplete =
+      absentTiles.some((tile) => tile.z <= worldwideMaxZoom) || hasMissingTiles(absentTiles, pack.tileRanges);
+    return isIncomplete ? 'missingTiles' : null;
   }
 
   job.onProgress(progress);

@@ -37,13 +37,22 @@ export async function deleteImageCopies(
   }
 }
 
-/** An absent tile with a real tile on each of its four sides is a server fault, not the edge of the coverage. */
-export function hasEnclosedTile(absentTiles: readonly TileAddress[], ranges: readonly TileRange[]): boolean {
+function listNeighbors({ z, x, y }: TileAddress): TileAddress[] {
+  return [-1, 1].flatMap((step) => [
+    { z, x: x + step, y },
+    { z, x, y: y + step },
+  ]);
+}
+
+/**
+ * Tells a server fault from the edge of the coverage, beyond which tiles are absent in groups.
+ * It is a fault if real tiles enclose an absent tile, or if no two absent tiles touch.
+ */
+export function hasMissingTiles(absentTiles: readonly TileAddress[], ranges: readonly TileRange[]): boolean {
   const absentKeys = new Set(absentTiles.map(getTileKey));
-  const isPresent = (z: number, x: number, y: number) =>
-    containsTile(ranges, { z, x, y }) && !absentKeys.has(getTileKey({ z, x, y }));
-  return absentTiles.some(
-    ({ z, x, y }) =>
-      isPresent(z, x - 1, y) && isPresent(z, x + 1, y) && isPresent(z, x, y - 1) && isPresent(z, x, y + 1),
-  );
+  const neighborsOfIsolatedTiles = absentTiles
+    .map((tile) => listNeighbors(tile).filter((neighbor) => containsTile(ranges, neighbor)))
+    .filter((neighbors) => neighbors.length > 0 && !neighbors.some((neighbor) => absentKeys.has(getTileKey(neighbor))));
+  const areAllIsolated = absentTiles.length > 0 && neighborsOfIsolatedTiles.length === absentTiles.length;
+  return areAllIsolated || neighborsOfIsolatedTiles.some((neighbors) => neighbors.length === 4);
 }
