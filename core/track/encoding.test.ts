@@ -1,4 +1,4 @@
-import { createPoint } from '@tarnway/dev/testing/generate-track';
+import { createPoint } from '@tarnway/dev/testing/track-records';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { decodePoint, encodePoint, isPointRow } from './encoding';

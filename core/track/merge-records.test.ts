@@ -1,4 +1,4 @@
-import { createPoint, createSample } from '@tarnway/dev/testing/generate-track';
+import { createPoint, createSample } from '@tarnway/dev/testing/track-records';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { mergeRecordPages } from './merge-records';

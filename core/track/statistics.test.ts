@@ -1,4 +1,4 @@
-import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/generate-track';
+import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/track-records';
 import { describe, expect, it } from 'vitest';
 import { addRecord, createStatisticsAccumulator, getStatistics } from './statistics';
 

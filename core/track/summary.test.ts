@@ -1,4 +1,4 @@
-import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/generate-track';
+import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/track-records';
 import { describe, expect, it } from 'vitest';
 import { computeDistanceM } from '../geo/sphere';
 import { computeHeartRateZones } from './heart-rate-zones';
@@ -119,6 +119,15 @@ describe('line and timeline', () => {
     const points = generateWalk(9000).map((point, index) => ({ ...point, segmentIndex: index < 4002 ? 0 : 1 }));
     const ends = buildSummary(points).segments.flatMap((segment) => [segment[0], segment.at(-1)]);
     expect(ends).toEqual([0, 4001, 4002, 8999].map((index) => [points[index].lon, points[index].lat]));
+  });
+
+  it('omits a wrong first fix that is a segment of its own', () => {
+    const points = [
+      createPoint(0, 9000),
+      createPoint(5, 0, { segmentIndex: 1 }),
+      createPoint(9, 5, { segmentIndex: 1 }),
+    ];
+    expect(buildSummary(points).segments).toEqual([points.slice(1).map(({ lon, lat }) => [lon, lat])]);
   });
 
   it('finds the position at a distance', () => {

@@ -31,7 +31,18 @@ function createPointSampler(totals: StatisticsAccumulator, stepCount: number) {
     if (!isNear) entries.push({ point, progress });
   }
 
-  return { addPoint, listEntries: () => (pendingEntry ? [...entries, pendingEntry] : entries) };
+  /** Omits a segment of one point, such as a wrong first fix far away. Without any line, the last point remains. */
+  function listEntries() {
+    const allEntries = pendingEntry ? [...entries, pendingEntry] : entries;
+    const lineEntries = allEntries.filter(({ point }, index) =>
+      [allEntries[index - 1], allEntries[index + 1]].some(
+        (neighbor) => neighbor?.point.segmentIndex === point.segmentIndex,
+      ),
+    );
+    return lineEntries.length > 0 ? lineEntries : allEntries.slice(-1);
+  }
+
+  return { addPoint, listEntries };
 }
 
 /** Builds the summary in one pass over the records, in bounded memory. `totals` are their final statistics. */

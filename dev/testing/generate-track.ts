@@ -1,52 +1,31 @@
+import { createGpxTrackWriter } from '@tarnway/core/formats/gpx-writer';
+import type { FilePoint } from '@tarnway/core/formats/types';
 import { computeDestination } from '@tarnway/core/geo/sphere';
-import { NO_SENSOR_VALUES, type SensorSample, type TrackPoint } from '@tarnway/core/track/types';
-import { TEST_START_TIME_MS } from './test-time';
+import type { LatLon } from '@tarnway/core/geo/types';
 
-const ORIGIN = { lat: 46.56, lon: 8.34 };
+const START_POSITION: LatLon = { lat: 46.56, lon: 8.34 };
+const START_TIME_MS = Date.UTC(2024, 6, 1, 6);
+const STEP_M = 3;
 
-export function createSample(timeS: number, fields: Partial<SensorSample> = {}): SensorSample {
-  return { ...NO_SENSOR_VALUES, timeMs: TEST_START_TIME_MS + 1000 * timeS, segmentIndex: 0, ...fields };
-}
-
-/** A point `northM` north of a fixed origin, whose raw values equal its filtered ones unless `fields` sets them. */
-export function createPoint(timeS: number, northM: number, fields: Partial<TrackPoint> = {}): TrackPoint {
-  const { lat, lon, ele } = { ...computeDestination(ORIGIN, 0, northM), ele: null, ...fields };
-  return {
-    ...createSample(timeS),
-    lat,
-    lon,
-    ele,
-    accuracyM: null,
-    rawLat: lat,
-    rawLon: lon,
-    rawEle: ele,
-    rawSpeedMps: null,
-    ...fields,
-  };
-}
-
-/** A winding walk at 1.4 m/s and 1 Hz, with every sensor and with raw values a few meters off. */
-export function generateWalk(pointCount: number, startMs = TEST_START_TIME_MS): TrackPoint[] {
-  let position = ORIGIN;
+/** A winding, hilly track at 1 Hz, with heart rate and cadence. */
+export function generateTrackPoints(pointCount: number): FilePoint[] {
+  let position = START_POSITION;
   return Array.from({ length: pointCount }, (_, index) => {
-    position = computeDestination(position, 70 * Math.sin(index / 40) + 140 * Math.sin(index / 900), 1.4);
-    const ele = 1800 + 400 * Math.sin(index / 3000) + 6 * Math.sin(index / 70);
-    const noise = Math.sin(index * index);
+    position = computeDestination(position, 60 + 70 * Math.sin(index / 23) + 90 * Math.sin(index / 1900), STEP_M);
     return {
+      ...position,
+      ele: Math.round(15_000 + 4000 * Math.sin(index / 2500) + 100 * Math.sin(index / 90)) / 10,
+      timeMs: START_TIME_MS + index * 1000,
       segmentIndex: 0,
-      timeMs: startMs + 1000 * index,
-      hr: Math.round(145 + 15 * Math.sin(index / 200)),
-      cadence: Math.round(85 + 5 * noise),
-      powerW: Math.round(220 + 60 * noise),
-      speedSensor: 1.4 + 0.1 * noise,
-      lat: position.lat,
-      lon: position.lon,
-      ele,
-      accuracyM: 12 + 6 * noise,
-      rawLat: position.lat + 5e-5 * noise,
-      rawLon: position.lon + 7e-5 * Math.cos(index * index),
-      rawEle: ele + 8 * noise,
-      rawSpeedMps: 1.4 + 0.2 * noise,
+      hr: 120 + (index % 40),
+      cadence: 70 + (index % 25),
+      powerW: null,
+      speedSensor: null,
     };
   });
+}
+
+export function formatTrackGpx(points: readonly FilePoint[], name = 'Generated track'): string {
+  const writer = createGpxTrackWriter({ name, activityType: 'run' });
+  return writer.header + writer.formatPoints(points) + writer.footer;
 }

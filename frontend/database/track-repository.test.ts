@@ -1,5 +1,5 @@
 import { addRecord, createStatisticsAccumulator, getStatistics } from '@tarnway/core/track/statistics';
-import { generateWalk } from '@tarnway/dev/testing/generate-track';
+import { generateWalk } from '@tarnway/dev/testing/track-records';
 import { createSqlJsDriver } from '@tarnway/dev/testing/sql-js-driver';
 import { countRows, readStoredTrack } from '@tarnway/dev/testing/stored-activities';
 import { TEST_START_TIME_MS } from '@tarnway/dev/testing/test-time';

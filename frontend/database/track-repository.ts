@@ -89,8 +89,8 @@ export function createTrackRepository(database: Database) {
     return appendRows({ ...activity, state }, rows);
   }
 
-  async function* readPointPages({ key, timeOriginMs }: Activity): AsyncGenerator<TrackPoint[]> {
-    for await (const rows of pointTable.readPages(database, key)) {
+  async function* readPointPages({ key, timeOriginMs }: Activity, firstSeq = 0): AsyncGenerator<TrackPoint[]> {
+    for await (const rows of pointTable.readPages(database, key, firstSeq)) {
       yield rows.map((row) => decodePoint(row, timeOriginMs));
     }
   }

@@ -24,8 +24,8 @@ function createRowTable<Row>(table: typeof trackPoints | typeof sensorSamples) {
     if (rows.length > 0) await connection.executeSql(insertSql, [activityKey, firstSeq, JSON.stringify(rows)]);
   }
 
-  async function* readPages(database: Database, activityKey: number): AsyncGenerator<Row[]> {
-    let lastSeq = -1;
+  async function* readPages(database: Database, activityKey: number, firstSeq = 0): AsyncGenerator<Row[]> {
+    let lastSeq = firstSeq - 1;
     for (;;) {
       const [result] = await database.runQuery(({ executeSql }) => executeSql(selectSql, [activityKey, lastSeq]));
       const rows = JSON.parse(String(result?.[1])) as Row[];

@@ -1,5 +1,5 @@
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
-import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/generate-track';
+import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/track-records';
 import { countRows, readStoredTrack } from '@tarnway/dev/testing/stored-activities';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
 import { TEST_START_TIME_MS } from '@tarnway/dev/testing/test-time';

@@ -36,7 +36,7 @@ export function createActivityReader({ activityRepository, trackRepository }: Re
     return summary && { ...toSavedActivity(activity), summary };
   }
 
-  /** Every point, or with `toleranceM` only those needed to stay that close to the track. */
+  /** Omits segments of one point. With `toleranceM`, it keeps only the points needed to stay that close to the track. */
   async function readActivityLine(activityId: string, toleranceM?: number): Promise<RouteLine> {
     const segments = new Map<number, Coordinate[]>();
     for await (const points of trackRepository.readPointPages(await requireSavedRow(activityId))) {
@@ -47,7 +47,7 @@ export function createActivityReader({ activityRepository, trackRepository }: Re
         segments.set(segmentIndex, segment);
       }
     }
-    return buildRouteLine([...segments.values()]);
+    return buildRouteLine([...segments.values()].filter((segment) => segment.length > 1));
   }
 
   async function* generateGpxChunks(activityId: string): AsyncGenerator<string> {

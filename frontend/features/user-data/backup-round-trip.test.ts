@@ -2,7 +2,7 @@ import { buildRouteLine } from '@tarnway/core/route/route-line';
 import { ROUTE_SOURCES, WAYPOINT_KINDS } from '@tarnway/core/route/types';
 import { ACTIVITY_TYPES } from '@tarnway/core/track/types';
 import { exportArchive, readUserData, restoreArchive } from '@tarnway/dev/testing/backup';
-import { createPoint, createSample } from '@tarnway/dev/testing/generate-track';
+import { createPoint, createSample } from '@tarnway/dev/testing/track-records';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
 import { TEST_START_TIME_MS } from '@tarnway/dev/testing/test-time';
 import fc from 'fast-check';

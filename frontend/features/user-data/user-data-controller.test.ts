@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import { exportArchive, readUserData, restoreArchive } from '@tarnway/dev/testing/backup';
 import { createFileSqlDriver } from '@tarnway/dev/testing/file-sql-driver';
-import { createPoint, generateWalk } from '@tarnway/dev/testing/generate-track';
+import { createPoint, generateWalk } from '@tarnway/dev/testing/track-records';
 import { countRows } from '@tarnway/dev/testing/stored-activities';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
 import fc from 'fast-check';

@@ -33,7 +33,7 @@ function useDetailedSegments({ id, statistics, summary }: ActivityDetail) {
     queryKey: ['activitySegments', id, toleranceM],
     queryFn: async () => splitIntoSegments(await activities.readActivityLine(id, toleranceM)),
   });
-  return segments ?? summary.segments;
+  return segments?.length ? segments : summary.segments;
 }
 
 function MapContent({ activity }: { activity: ActivityDetail }) {
