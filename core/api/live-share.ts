@@ -20,7 +20,9 @@ export const createSessionResponseSchema = z.object({
   serverTime: timeSchema,
 });
 
-export const positionSchema = latLonSchema.extend({ time: timeSchema });
+export const positionSchema = latLonSchema.extend({
+  time: timeSchema.refine((time) => Date.parse(time) >= 0, 'expected a time from 1970 on'),
+});
 export type Position = z.infer<typeof positionSchema>;
 
 export const positionResponseSchema = z.object({ serverTime: timeSchema });

@@ -17,7 +17,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 const ORIGIN_KEY_PREFIX = 'search:';
 
 /** A proxy answers with these when it cannot reach the server. */
-const GATEWAY_STATUSES = [502, 504];
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export type SearchProblem = 'needsConnection' | 'serverProblem' | 'unavailable';
 

@@ -4,7 +4,7 @@ export const liveShare = {
   stop: 'Stop sharing',
   stopShort: 'Stop',
   sendLink: 'Send link',
-  shareMessage: 'Follow my live position until {{time}}: {{link}}',
+  shareMessage: 'Follow my live position: {{link}}',
   intro: {
     title: 'Let someone follow you',
     subtitle: 'They open a link. No app or account needed.',
