@@ -1,6 +1,8 @@
 import { toLatLon } from '../geo/coordinate';
 import { computeBearingDeg, computeDestination, computeDistanceM } from '../geo/sphere';
 import type { Coordinate, LatLon } from '../geo/types';
+import { computeRouteLengthM } from '../route/measure-route';
+import { buildRouteLine } from '../route/route-line';
 
 export interface LineSample {
   position: LatLon;
@@ -18,11 +20,10 @@ function listEdges(segment: readonly Coordinate[]) {
 
 /** Divides the segments into `sampleCount` parts of equal length, and returns the middle of each. Gaps have no length. */
 export function sampleSegmentsEvenly(segments: readonly (readonly Coordinate[])[], sampleCount: number): LineSample[] {
-  const edges = segments.flatMap(listEdges);
-  const spacingM = edges.reduce((sumM, edge) => sumM + edge.lengthM, 0) / sampleCount;
+  const spacingM = computeRouteLengthM(buildRouteLine(segments)) / sampleCount;
   const samples: LineSample[] = [];
   let offsetM = spacingM / 2;
-  for (const { start, end, lengthM } of edges) {
+  for (const { start, end, lengthM } of segments.flatMap(listEdges)) {
     for (; offsetM < lengthM; offsetM += spacingM) {
       const bearingDeg = computeBearingDeg(start, end);
       samples.push({ position: computeDestination(start, bearingDeg, offsetM), bearingDeg });

@@ -3,7 +3,7 @@ import type { LatLon } from '@tarnway/core/geo/types';
 import { convertMercatorToTerrain, TERRAIN_WIDTH_M } from '../terrain/projection';
 
 /** Below this zoom the mountains are smaller than a few pixels, so the terrain is drawn enlarged. */
-export const MIN_TRUE_SCALE_ZOOM = 9;
+const MIN_TRUE_SCALE_ZOOM = 9;
 
 export interface TileRequest {
   sourceId: string;

@@ -53,7 +53,7 @@ const STREET = {
   paths: { trailColor: '#E8695C', trailWidth: 1.3, isTrailDashed: true, roadColor: '#FCD6A4' },
 } satisfies TileStyle;
 
-const AERIAL = {
+export const AERIAL = {
   ...TOPOGRAPHIC,
   ramp: [
     [122, 160, 80],

@@ -7,4 +7,5 @@ export const mapChromeColors = {
   accuracyFill: '#14748D1F',
   accuracyStroke: '#14748D40',
   markerShadow: '#00000033',
+  reliefShadow: '#12333D59',
 } as const;

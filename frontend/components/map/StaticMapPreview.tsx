@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { computeBoundingBox } from '@tarnway/core/geo/bounding-box';
 import { toLatLon } from '@tarnway/core/geo/coordinate';
 import type { Coordinate } from '@tarnway/core/geo/types';
@@ -10,6 +9,7 @@ import {
   type MapSize,
 } from '@tarnway/core/map/camera';
 import { listVisibleTiles, type VisibleTile } from '@tarnway/core/map/visible-tiles';
+import { toTileDataUri } from '@tarnway/core/tiles/tile-image';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -44,8 +44,7 @@ function TileImage({ layer, tile: { z, x, y, frame } }: { layer: TileLayer; tile
     queryKey: ['tileImage', layer.id, z, x, y],
     async queryFn() {
       const bytes = await layer.source.getTile(z, x, y);
-      // Image decoders recognize JPEG and WebP by content, whatever the declared type.
-      return bytes && `data:image/png;base64,${toBase64(bytes)}`;
+      return bytes && toTileDataUri(bytes);
     },
   });
   return uri ? <Image source={{ uri }} resizeMode="stretch" style={[styles.layer, frame]} /> : null;

@@ -2,7 +2,7 @@ import type { BoundingBox, LatLon } from '@tarnway/core/geo/types';
 import type { MapCamera } from '@tarnway/core/map/camera';
 import { createStore } from 'zustand/vanilla';
 import { createStoredValue } from '../../database/stored-value';
-import { isDiskFullError } from '../errors/user-error';
+import { ignoreDiskFull } from '../errors/ignore-disk-full';
 import type { FeatureContext } from '../feature-context';
 
 const SAVE_INTERVAL_MS = 10_000;
@@ -40,11 +40,7 @@ export async function createMapViewportController({ database, scheduler, deviceS
     if (camera === savedCamera || isThrottled) return;
     savedCamera = camera;
     savedAtMs = nowMs;
-    try {
-      await storedCamera.writeValue(camera);
-    } catch (error) {
-      if (!isDiskFullError(error)) throw error;
-    }
+    await storedCamera.writeValue(camera).catch(ignoreDiskFull);
   }
 
   /** Makes the home map frame `bounds`. The caller navigates to the Map tab. */

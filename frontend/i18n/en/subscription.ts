@@ -3,8 +3,8 @@ export const subscription = {
   tagline: 'See the mountain before you climb it',
   benefits: {
     maps: { title: 'National and aerial maps', subtitle: 'France, Spain, Austria and the US' },
-    terrain: { title: '3D view', subtitle: 'Fly along a route to read ridges and valleys' },
-    offline: { title: 'Offline navigation', subtitle: 'Take featured maps and 3D where signal ends' },
+    terrain: { title: '3D view', subtitle: 'Fly over ridges and valleys' },
+    offline: { title: 'Offline navigation', subtitle: 'Take it all where signal ends' },
   },
   periods: {
     month: { name: 'Monthly', terms: 'Renews monthly. Cancel any time.', unit: '/ month' },

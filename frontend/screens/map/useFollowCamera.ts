@@ -31,8 +31,7 @@ export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapRe
       return;
     }
     const needsZoom = !hasCenteredRef.current && mapViewport.store.getState().camera.zoom < MIN_FOLLOW_ZOOM;
-    // A later fix can interrupt the zoom animation, so centering is complete only once the map reports the zoom.
-    hasCenteredRef.current = !needsZoom;
+    hasCenteredRef.current = true;
     const headingDeg = orientation === 'courseUp' && !needsZoom ? (courseDeg ?? 0) : 0;
     const center = { lat: fix.lat, lon: fix.lon };
     mapRef.current?.moveCamera(needsZoom ? { center, zoom: FOLLOW_ZOOM } : { center, headingDeg });

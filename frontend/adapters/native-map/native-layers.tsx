@@ -1,0 +1,164 @@
+import { toLatLon } from '@tarnway/core/geo/coordinate';
+import type { Coordinate } from '@tarnway/core/geo/types';
+import { TILE_SIZE } from '@tarnway/core/map/camera';
+import { Fragment, memo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
+import {
+  CASING_WIDTH,
+  DASH_PATTERN,
+  DEFAULT_LINE_WIDTH,
+  POLYGON_STROKE_WIDTH,
+  type MapLine,
+  type MapMarker,
+  type MapPolygon,
+  type MapViewProps,
+} from '../../services/map-view';
+import { mapColors } from '../../styles/theme';
+import { ensureGridTile } from './grid-tile';
+import { toLatLng } from './region';
+
+/** Selects the library's own tile loader, which reads `file://` URIs, and never scales the grid. */
+const GRID_MAX_NATIVE_ZOOM = 22;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toLatLngs(coordinates: readonly Coordinate[]) {
+  return coordinates.map((coordinate) => toLatLng(toLatLon(coordinate)));
+}
+
+/** Android draws every polygon at zIndex 0, so tiles get negative values. They ascend, because Fabric sorts by them. */
+const NativeTiles = memo(function NativeTiles({ tileLayers }: Pick<MapViewProps, 'tileLayers'>) {
+  const [gridUri] = useState(ensureGridTile);
+  return (
+    <>
+      {gridUri && (
+        <UrlTile
+          urlTemplate={gridUri}
+          maximumNativeZ={GRID_MAX_NATIVE_ZOOM}
+          tileSize={TILE_SIZE}
+          shouldReplaceMapContent
+          zIndex={-tileLayers.length - 1}
+        />
+      )}
+      {tileLayers.map((layer, index) => (
+        <UrlTile
+          key={layer.id}
+          {...layer.source.getNativeOverlayProps()}
+          minimumZ={layer.minZoom}
+          maximumNativeZ={layer.maxNativeZoom}
+          tileSize={layer.tileSize}
+          zIndex={index - tileLayers.length}
+        />
+      ))}
+    </>
+  );
+});
+
+const NativePolygon = memo(function NativePolygon({
+  polygon: { coordinates, strokeColor, fillColor },
+}: {
+  polygon: MapPolygon;
+}) {
+  return (
+    <Polygon
+      coordinates={toLatLngs(coordinates)}
+      strokeColor={strokeColor}
+      fillColor={fillColor}
+      strokeWidth={POLYGON_STROKE_WIDTH}
+    />
+  );
+});
+
+/** Round caps would turn dashes into dots on Android, and would let a casing cover the end of the previous line. */
+const NativeLine = memo(function NativeLine({ line, index }: { line: MapLine; index: number }) {
+  const { color, width = DEFAULT_LINE_WIDTH, style = 'cased' } = line;
+  if (line.coordinates.length < 2) return null;
+  const coordinates = toLatLngs(line.coordinates);
+  return (
+    <>
+      {style === 'cased' && (
+        <Polyline
+          coordinates={coordinates}
+          strokeColor={mapColors.casing}
+          strokeWidth={width + CASING_WIDTH}
+          lineCap="butt"
+          zIndex={2 * index + 1}
+        />
+      )}
+      <Polyline
+        coordinates={coordinates}
+        strokeColor={color}
+        strokeWidth={width}
+        zIndex={2 * index + 2}
+        {...(style === 'dashed' && { lineDashPattern: DASH_PATTERN, lineCap: 'butt' })}
+      />
+    </>
+  );
+});
+
+interface NativeMarkerProps {
+  marker: MapMarker;
+  zIndex: number;
+  /** The rotation of the marker on the screen. */
+  screenRotationDeg: number;
+}
+
+/** Android rasterizes the content and rotates the bitmap. Apple Maps ignores `rotation`, so there the content rotates. */
+const NativeMarker = memo(function NativeMarker({ marker, zIndex, screenRotationDeg }: NativeMarkerProps) {
+  const { position, size, rotationDeg, label, content, onPress } = marker;
+  const sizeStyle = { width: size, height: size };
+  return (
+    <Marker
+      coordinate={toLatLng(position)}
+      anchor={CENTER_ANCHOR}
+      flat={rotationDeg !== undefined}
+      rotation={rotationDeg}
+      zIndex={zIndex}
+      accessibilityLabel={label}
+      stopPropagation
+      onPress={() => onPress?.()}
+    >
+      <View collapsable={false} style={sizeStyle}>
+        <View
+          style={[
+            styles.content,
+            sizeStyle,
+            Platform.OS === 'ios' && { transform: [{ rotate: `${screenRotationDeg}deg` }] },
+          ]}
+        >
+          {content}
+        </View>
+      </View>
+    </Marker>
+  );
+});
+
+type NativeLayersProps = Pick<MapViewProps, 'tileLayers' | 'polygons' | 'lines' | 'markers'> & { headingDeg: number };
+
+export function NativeLayers({ tileLayers, polygons, lines, markers, headingDeg }: NativeLayersProps) {
+  return (
+    <>
+      {/* Apple Maps draws the newest overlay on top, so a change of the tiles remounts all overlays in order. */}
+      <Fragment key={tileLayers.map((layer) => layer.id).join()}>
+        <NativeTiles tileLayers={tileLayers} />
+        {polygons.map((polygon) => (
+          <NativePolygon key={polygon.id} polygon={polygon} />
+        ))}
+        {lines.map((line, index) => (
+          <NativeLine key={line.id} line={line} index={index} />
+        ))}
+      </Fragment>
+      {markers.map((marker, index) => (
+        // Android reads the zIndex of a marker only when it is created.
+        <NativeMarker
+          key={`${marker.id}:${index}`}
+          marker={marker}
+          zIndex={index}
+          screenRotationDeg={marker.rotationDeg === undefined ? 0 : marker.rotationDeg - headingDeg}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { createSegmentLines } from '../../components/map/lines';
+import type { TerrainScene } from '../../features/terrain/terrain-scene';
+import { useCurrentFix } from '../../hooks/useCurrentFix';
+import type { MapLine } from '../../services/map-view';
+import type { TerrainViewHandle } from '../../services/terrain-view';
+import type { TileLayer } from '../../services/tile-source';
+import { mapColors } from '../../styles/theme';
+import { useRecordingOverlay } from '../recording/useRecordingOverlay';
+
+/** Sends the tile layers, lines, pins and position to `page`, and afterwards only what changes. */
+export function useSceneSync(
+  page: TerrainViewHandle | null,
+  { line, pins }: TerrainScene,
+  tileLayers: readonly TileLayer[],
+): void {
+  const { lat, lon } = useCurrentFix() ?? {};
+  const trackLines = useRecordingOverlay().lines;
+  const sceneLines = useMemo(
+    () => (line ? createSegmentLines('scene', line.segments, { color: mapColors[line.kind] }) : []),
+    [line],
+  );
+  const sentLinesRef = useRef(new WeakSet<MapLine>());
+
+  useEffect(() => {
+    page?.sendCommand({ type: 'setMapTiles', maxZoom: Math.max(0, ...tileLayers.map((layer) => layer.maxNativeZoom)) });
+  }, [page, tileLayers]);
+
+  useEffect(() => page?.sendCommand({ type: 'setPins', pins }), [page, pins]);
+
+  useEffect(() => {
+    page?.sendCommand({ type: 'setPosition', position: lat === undefined || lon === undefined ? null : { lat, lon } });
+  }, [page, lat, lon]);
+
+  useEffect(() => {
+    if (!page) return;
+    const lines = [...sceneLines, ...(trackLines ?? [])];
+    const changedLines = lines.filter((mapLine) => !sentLinesRef.current.has(mapLine));
+    page.sendCommand({ type: 'setLines', lineIds: lines.map((mapLine) => mapLine.id), changedLines });
+    sentLinesRef.current = new WeakSet(lines);
+  }, [page, sceneLines, trackLines]);
+}

@@ -1,0 +1,49 @@
+import type { Map as MapLibreMap, GeoJSONSource } from 'maplibre-gl';
+import { Marker } from 'maplibre-gl';
+import type { LatLon } from '@tarnway/core/geo/types';
+import type { MapLine } from '../services/map-view';
+import type { TerrainPin } from '../services/terrain-view';
+import { mapColors } from '../styles/theme';
+import { LINES_SOURCE_ID } from './map-style';
+
+/** A dot, with an optional label above it. */
+export function createDotMarker(color: string, label = ''): Marker {
+  const element = Object.assign(document.createElement('div'), {
+    className: 'dot',
+    role: 'img',
+    ariaHidden: String(!label),
+    ariaLabel: label,
+  });
+  element.style.background = color;
+  if (label) element.append(Object.assign(document.createElement('span'), { textContent: label }));
+  return new Marker({ element, opacityWhenCovered: '0.45', subpixelPositioning: true });
+}
+
+function toFeature({ coordinates, color }: MapLine): GeoJSON.Feature {
+  const geometry: GeoJSON.LineString = { type: 'LineString', coordinates: coordinates.map(([lon, lat]) => [lon, lat]) };
+  return { type: 'Feature', geometry, properties: { color } };
+}
+
+export function createOverlays(map: MapLibreMap) {
+  const positionMarker = createDotMarker(mapColors.position);
+  let lines: MapLine[] = [];
+  let pinMarkers: Marker[] = [];
+
+  return {
+    setLines(lineIds: readonly string[], changedLines: readonly MapLine[]): void {
+      const linesById = new Map([...lines, ...changedLines].map((line) => [line.id, line]));
+      lines = lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
+      map
+        .getSource<GeoJSONSource>(LINES_SOURCE_ID)
+        ?.setData({ type: 'FeatureCollection', features: lines.map(toFeature) });
+    },
+    setPins(pins: readonly TerrainPin[]): void {
+      pinMarkers.forEach((marker) => marker.remove());
+      pinMarkers = pins.map((pin) => createDotMarker(mapColors.route, pin.name).setLngLat(pin).addTo(map));
+    },
+    setPosition(position: LatLon | null): void {
+      if (position) positionMarker.setLngLat(position).addTo(map);
+      else positionMarker.remove();
+    },
+  };
+}
