@@ -28,7 +28,7 @@ export function formatDdmPosition(position: LatLon): string {
   return formatSexagesimalPosition(position, DMS.MINUTE, 3);
 }
 
-/** `46°33'30.3"N 8°20'06.6"E` */
+/** `46°33'30.31"N 8°20'06.61"E` */
 export function formatDmsPosition(position: LatLon): string {
-  return formatSexagesimalPosition(position, DMS.SECOND, 1);
+  return formatSexagesimalPosition(position, DMS.SECOND, 2);
 }

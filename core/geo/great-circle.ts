@@ -1,8 +1,7 @@
 import { normalizeBearingDeg } from './angle';
-import { computeBearingDeg, computeDestination, computeDistanceM, EARTH_RADIUS_M } from './sphere';
+import { ANTIPODE_DISTANCE_M, computeBearingDeg, computeDestination, computeDistanceM } from './sphere';
 import type { LatLon } from './types';
 
-export const ANTIPODE_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
 const COINCIDENCE_TOLERANCE_M = 0.001;
 const ANTIPODE_TOLERANCE_M = 1;
 

@@ -3,6 +3,7 @@ import type { LatLon } from './types';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const ANTIPODE_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
 
 /** Great-circle distance by the haversine formula. */
 export function computeDistanceM(start: LatLon, end: LatLon): number {
@@ -10,7 +11,9 @@ export function computeDistanceM(start: LatLon, end: LatLon): number {
   const lonSine = Math.sin(((end.lon - start.lon) * RADIANS_PER_DEGREE) / 2);
   const cosineProduct = Math.cos(start.lat * RADIANS_PER_DEGREE) * Math.cos(end.lat * RADIANS_PER_DEGREE);
   const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+  // The arcsine loses precision near 1, so a nearly antipodal arc is measured through its supplement.
+  if (haversine > 0.99) return ANTIPODE_DISTANCE_M - computeDistanceM(start, { lat: -end.lat, lon: end.lon + 180 });
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
 }
 
 /** Initial great-circle bearing, clockwise from true north, in [0, 360). */

@@ -1,4 +1,4 @@
-import { ANTIPODE_DISTANCE_M } from '@tarnway/core/geo/great-circle';
+import { ANTIPODE_DISTANCE_M } from '@tarnway/core/geo/sphere';
 import type { LatLon } from '@tarnway/core/geo/types';
 import { t } from 'i18next';
 

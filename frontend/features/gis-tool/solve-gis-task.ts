@@ -1,6 +1,6 @@
 import { formatDecimalPosition } from '@tarnway/core/geo/format-degrees';
 import { formatPosition } from '@tarnway/core/geo/format-position';
-import { ANTIPODE_DISTANCE_M, measureArc } from '@tarnway/core/geo/great-circle';
+import { measureArc } from '@tarnway/core/geo/great-circle';
 import {
   intersectLines,
   intersectRays,
@@ -8,7 +8,7 @@ import {
   type LineIntersection,
   type NoIntersection,
 } from '@tarnway/core/geo/intersection';
-import { computeDestination, computeDistanceM } from '@tarnway/core/geo/sphere';
+import { ANTIPODE_DISTANCE_M, computeDestination, computeDistanceM } from '@tarnway/core/geo/sphere';
 import type { LatLon } from '@tarnway/core/geo/types';
 import { t } from 'i18next';
 import { formatBearing } from '../../i18n/format-bearing';

@@ -22,7 +22,7 @@ export const coordinates = {
     utm: 'UTM',
     mgrs: 'MGRS',
   },
-  copyFormat: 'Copy {{format}}: {{text}}',
+  copyFormat: 'Copy {{text}} {{format}}',
   polar: { title: 'UTM does not apply here', subtitle: 'UTM and MGRS grids end at 84° north and 80° south' },
   picker: {
     open: 'Choose {{label}}',
@@ -41,8 +41,7 @@ export const coordinates = {
   waypointList: {
     title: 'Waypoints',
     search: 'Search waypoints',
-    empty: 'No waypoints yet. Touch and hold the map to add one.',
+    empty: 'No waypoints yet. Press and hold the map to add one.',
     noMatch: 'No waypoint has that name.',
-    truncated: 'Search by name to find the others.',
   },
 } as const;

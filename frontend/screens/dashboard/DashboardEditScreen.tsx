@@ -4,37 +4,25 @@ import { Row } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
-import {
-  filterLiveValueIds,
-  getLiveValueDefinition,
-  LIVE_VALUE_GROUPS,
-  type LiveValueId,
-} from '../../components/live-values/definitions';
+import { getLiveValueDefinition, LIVE_VALUE_GROUPS, type LiveValueId } from '../../components/live-values/definitions';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSetting } from '../../hooks/useSetting';
+import { useDashboardTiles, type DashboardTiles } from './useDashboardTiles';
 
 interface TileRowProps {
   id: LiveValueId;
-  selectedIds: LiveValueId[];
-  onChange(selectedIds: LiveValueId[]): void;
+  tiles: DashboardTiles;
 }
 
-function SelectedTileRow({ id, selectedIds, onChange }: TileRowProps) {
+function SelectedTileRow({ id, tiles }: TileRowProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
   const { icon, tone } = getLiveValueDefinition(id);
   const label = t(`liveValues.labels.${id}`);
-  const index = selectedIds.indexOf(id);
-  const otherIds = selectedIds.filter((selectedId) => selectedId !== id);
-
-  function moveTile(targetIndex: number) {
-    onChange([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);
-  }
-
   const controls = (
     <Row gap="xs">
       <RoundButton
@@ -42,16 +30,16 @@ function SelectedTileRow({ id, selectedIds, onChange }: TileRowProps) {
         variant="outlined"
         icon="arrow-up"
         label={t('dashboard.moveUp', { label })}
-        isDisabled={index === 0}
-        onPress={() => moveTile(index - 1)}
+        isDisabled={id === tiles.ids[0]}
+        onPress={() => tiles.moveTile(id, -1)}
       />
       <RoundButton
         size="small"
         variant="outlined"
         icon="arrow-down"
         label={t('dashboard.moveDown', { label })}
-        isDisabled={index === otherIds.length}
-        onPress={() => moveTile(index + 1)}
+        isDisabled={id === tiles.ids.at(-1)}
+        onPress={() => tiles.moveTile(id, 1)}
       />
       <RoundButton
         size="small"
@@ -59,14 +47,14 @@ function SelectedTileRow({ id, selectedIds, onChange }: TileRowProps) {
         tone="danger"
         icon="close"
         label={t('dashboard.remove', { label })}
-        onPress={() => onChange(otherIds)}
+        onPress={() => tiles.removeTile(id)}
       />
     </Row>
   );
   return <ListRow icon={isNarrow ? undefined : icon} tone={tone} title={label} accessory={controls} />;
 }
 
-function AvailableTileRow({ id, selectedIds, onChange }: TileRowProps) {
+function AvailableTileRow({ id, tiles }: TileRowProps) {
   const { t } = useTranslation();
   const { icon, tone } = getLiveValueDefinition(id);
   const label = t(`liveValues.labels.${id}`);
@@ -77,7 +65,7 @@ function AvailableTileRow({ id, selectedIds, onChange }: TileRowProps) {
       tone={tone}
       title={label}
       accessory={<Icon name="add-circle" size={26} tone="action" />}
-      onPress={() => onChange([...selectedIds, id])}
+      onPress={() => tiles.addTile(id)}
     />
   );
 }
@@ -85,11 +73,10 @@ function AvailableTileRow({ id, selectedIds, onChange }: TileRowProps) {
 export function DashboardEditScreen() {
   const { t } = useTranslation();
   const [isKeepScreenOnEnabled, setIsKeepScreenOnEnabled] = useSetting('isKeepScreenOnEnabled');
-  const [storedIds, setStoredIds] = useSetting('dashboardTiles');
-  const selectedIds = filterLiveValueIds(storedIds);
+  const tiles = useDashboardTiles();
   const availableGroups = LIVE_VALUE_GROUPS.map((group) => ({
     ...group,
-    ids: group.ids.filter((id) => !selectedIds.includes(id)),
+    ids: group.ids.filter((id) => !tiles.ids.includes(id)),
   })).filter(({ ids }) => ids.length > 0);
 
   return (
@@ -100,10 +87,10 @@ export function DashboardEditScreen() {
         title={t('dashboard.selected.title')}
         subtitle={t('dashboard.selected.subtitle')}
       >
-        {selectedIds.map((id) => (
-          <SelectedTileRow key={id} id={id} selectedIds={selectedIds} onChange={setStoredIds} />
+        {tiles.ids.map((id) => (
+          <SelectedTileRow key={id} id={id} tiles={tiles} />
         ))}
-        {selectedIds.length === 0 && <ListRow icon="arrow-down" tone="neutral" title={t('dashboard.selected.empty')} />}
+        {tiles.ids.length === 0 && <ListRow icon="arrow-down" tone="neutral" title={t('dashboard.selected.empty')} />}
       </SectionCard>
       <Card>
         <InsetList>
@@ -126,7 +113,7 @@ export function DashboardEditScreen() {
           subtitle={t(`dashboard.groups.${name}.subtitle`)}
         >
           {ids.map((id) => (
-            <AvailableTileRow key={id} id={id} selectedIds={selectedIds} onChange={setStoredIds} />
+            <AvailableTileRow key={id} id={id} tiles={tiles} />
           ))}
         </SectionCard>
       ))}

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Grid } from '../../components/Grid';
-import { filterLiveValueIds } from '../../components/live-values/definitions';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
 import type { RootScreenProps } from '../../navigation/types';
 import { LocationOffNotice } from '../tools/LocationOffNotice';
 import { DashboardTile, LeadingTile } from './DashboardTile';
+import { useDashboardTiles } from './useDashboardTiles';
 
 function KeepAwake() {
   useKeepAwake('dashboard', { suppressDeactivateWarnings: true });
@@ -23,8 +23,7 @@ export function DashboardScreen({ navigation }: RootScreenProps<'Dashboard'>) {
   const { location, sensors } = useRuntime();
   const isFocused = useIsFocused();
   const [isKeepScreenOnEnabled] = useSetting('isKeepScreenOnEnabled');
-  const [storedIds] = useSetting('dashboardTiles');
-  const [leadingId, ...otherIds] = filterLiveValueIds(storedIds);
+  const [leadingId, ...otherIds] = useDashboardTiles().ids;
   useFocusEffect(useCallback(() => location.subscribeToFixes('foreground'), [location]));
   useFocusEffect(sensors.acquireConnections);
 

@@ -63,7 +63,7 @@ export function DiagramBearing({ x, y, bearingDeg }: ScreenPoint & { bearingDeg:
   const center = { x: 0, y: 0 };
   const arcEnd = offsetPoint(center, bearingDeg, SECTOR_RADIUS);
   const arcPath = `M0 ${-SECTOR_RADIUS}A${SECTOR_RADIUS} ${SECTOR_RADIUS} 0 ${bearingDeg > 180 ? 1 : 0} 1 ${arcEnd.x} ${arcEnd.y}`;
-  const labelAngleDeg = bearingDeg < MIN_LABELED_SECTOR_DEG ? -45 : Math.min(bearingDeg / 2, 50);
+  const labelAngleDeg = bearingDeg < MIN_LABELED_SECTOR_DEG ? -45 : Math.min(bearingDeg / 2, 110);
   return (
     <G transform={`translate(${x} ${y})`}>
       <Path d={`${arcPath}L0 0z`} fill={tones.action.main} fillOpacity={0.2} />

@@ -11,7 +11,7 @@ import {
 } from './horizon-layers';
 
 /** Keeps the pitch ladder clear of the roll pointer. */
-const LADDER_WINDOW_HEIGHT = 212;
+const LADDER_TOP_INSET = 68;
 
 interface HorizonDialProps extends LayerProps {
   pitchDeg: SharedValue<number>;
@@ -22,6 +22,7 @@ interface HorizonDialProps extends LayerProps {
 export function HorizonDial({ size, isThumbnail, pitchDeg, rollDeg }: HorizonDialProps) {
   const scale = size / DIAL_UNIT_COUNT;
   const faceSize = 2 * BEZEL_RADIUS * scale;
+  const ladderInset = LADDER_TOP_INSET * scale;
   const pointsPerDegree = UNITS_PER_PITCH_DEGREE * scale;
   const rollStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-rollDeg.get()}deg` }] }));
   const pitchStyle = useAnimatedStyle(() => ({ transform: [{ translateY: pitchDeg.get() * pointsPerDegree }] }));
@@ -34,7 +35,9 @@ export function HorizonDial({ size, isThumbnail, pitchDeg, rollDeg }: HorizonDia
           </Animated.View>
           {!isThumbnail && (
             <>
-              <View style={[styles.window, { height: LADDER_WINDOW_HEIGHT * scale }]}>
+              <View
+                style={[styles.window, styles.overlay, { top: ladderInset, bottom: 0, paddingBottom: ladderInset }]}
+              >
                 <Animated.View style={pitchStyle}>
                   <PitchLadder size={size} />
                 </Animated.View>

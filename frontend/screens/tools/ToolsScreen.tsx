@@ -28,13 +28,7 @@ export function ToolsScreen({ navigation }: RootScreenProps<'Tools'>) {
     <Screen title={t('tools.title')}>
       <Row gap="md" align="stretch" isWrapping>
         {availableTools.map(({ name, screenName, tone, Thumbnail }) => (
-          <Card
-            key={name}
-            variant="flush"
-            label={t(`${name}.title`)}
-            onPress={() => navigation.navigate(screenName)}
-            style={styles.card}
-          >
+          <Card key={name} variant="flush" onPress={() => navigation.navigate(screenName)} style={styles.card}>
             <View aria-hidden style={[styles.thumbnail, { backgroundColor: tones[tone].tint }]}>
               <Thumbnail />
             </View>

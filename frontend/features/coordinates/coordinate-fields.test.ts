@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+import { isKeystroke, parseCoordinateFields } from './coordinate-fields';
+
+it('combines one angle from each field', async () => {
+  const texts = { lat: '46,5', lon: "8°30'W" };
+  expect(await parseCoordinateFields(texts, null)).toMatchObject({ texts, position: { lat: 46.5, lon: -8.5 } });
+});
+
+it.each([
+  { lat: '46.5, 8.5', lon: '3' },
+  { lat: 'invalid', lon: '46.5, 8.5' },
+])('fills both fields from the pair in %j', async (texts) => {
+  const fields = await parseCoordinateFields(texts, null);
+  expect(fields).toEqual({
+    texts: { lat: '46.5', lon: '8.5' },
+    errorCodes: {},
+    position: { lat: 46.5, lon: 8.5 },
+    typingAxis: null,
+  });
+});
+
+it('leaves a pair in its field while it is being typed', async () => {
+  const texts = { lat: '46.5, 8', lon: '' };
+  expect(await parseCoordinateFields(texts, 'lat')).toMatchObject({ texts, position: { lat: 46.5, lon: 8 } });
+});
+
+it('reports an error at its own field', async () => {
+  const { errorCodes, position } = await parseCoordinateFields({ lat: '46.5', lon: '181' }, null);
+  expect({ errorCodes, position }).toEqual({ errorCodes: { lon: 'lonOutOfRange' }, position: null });
+});
+
+it('has neither a position nor an error while a field is empty', async () => {
+  const { errorCodes, position } = await parseCoordinateFields({ lat: '46.5', lon: ' ' }, null);
+  expect({ errorCodes, position }).toEqual({ errorCodes: {}, position: null });
+});
+
+it.each([
+  ['46.', '46.5', true],
+  ['46.5', '46,.5', true],
+  ['46.5', '4.5', true],
+  ['46.5', '-', true],
+  ['', '46.5, 8.5', false],
+  ['46.55842', '46.5, 8.5', false],
+])('classifies the edit from %j to %j as a keystroke: %s', (previousText, text, expected) => {
+  expect(isKeystroke(previousText, text)).toBe(expected);
+});
