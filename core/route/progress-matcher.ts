@@ -22,6 +22,8 @@ interface Hypothesis {
 export interface MatcherState {
   anchor: LatLon | null;
   hypotheses: Hypothesis[];
+  /** Null after a suspected outlier, so that a second fix confirms a real jump. */
+  previousFix: Fix | null;
 }
 
 interface ProgressMatch extends Hypothesis {
@@ -45,13 +47,16 @@ const SWITCH_COST = 3;
 const OPPOSITE_COURSE_COST = 25;
 const MIN_COURSE_SPEED_MPS = 0.5;
 const MAX_BACKWARD_M = 150;
-const MAX_PROJECTION_COUNT = 48;
+const MAX_SPEED_MPS = 40;
+/** Where many laps overlap, only the nearest passes and those near the last match are considered. */
+const NEAREST_PROJECTION_COUNT = 16;
+const CONTINUATION_RANGE_M = 200;
 const MAX_HYPOTHESIS_COUNT = 6;
 const MIN_HYPOTHESIS_SEPARATION_M = 25;
 
 /** The first match prefers a pass at or shortly after `distanceAlongM`. */
 export function createMatcherState(distanceAlongM: number): MatcherState {
-  return { anchor: null, hypotheses: [{ distanceAlongM, cost: 0, backwardM: 0 }] };
+  return { anchor: null, previousFix: null, hypotheses: [{ distanceAlongM, cost: 0, backwardM: 0 }] };
 }
 
 /** Logarithmic, so that steady evidence overturns even a distant hypothesis within about 100 m. */
@@ -94,6 +99,11 @@ function pruneHypotheses(best: ProgressMatch, matches: ProgressMatch[]): Hypothe
   return hypotheses.slice(0, MAX_HYPOTHESIS_COUNT);
 }
 
+function isOutlier(fix: Fix, previousFix: Fix | null): boolean {
+  if (!previousFix) return false;
+  return computeDistanceM(previousFix, fix) > (MAX_SPEED_MPS * Math.abs(fix.timeMs - previousFix.timeMs)) / 1000;
+}
+
 /** `projections` is the result of `projectOntoRoute` for `fix`. */
 export function matchProgress(
   index: SegmentIndex,
@@ -102,7 +112,12 @@ export function matchProgress(
   projections: [RouteProjection, ...RouteProjection[]],
 ): { match: ProgressMatch; state: MatcherState } {
   const movedM = state.anchor ? computeDistanceM(state.anchor, fix) : 0;
-  const matches = projections.slice(0, MAX_PROJECTION_COUNT).map((projection) => {
+  const lastMatchM = state.hypotheses[0]?.distanceAlongM ?? 0;
+  const candidates = projections.filter(
+    ({ distanceAlongM }, rank) =>
+      rank < NEAREST_PROJECTION_COUNT || Math.abs(distanceAlongM - lastMatchM) < movedM + CONTINUATION_RANGE_M,
+  );
+  const matches = candidates.map((projection) => {
     const extensions = state.hypotheses.map((hypothesis) => extendHypothesis(hypothesis, projection, movedM));
     const match = selectLowest(extensions, ({ cost }) => cost);
     if (!state.anchor) {
@@ -113,6 +128,7 @@ export function matchProgress(
     return match;
   });
   const match = selectLowest(matches, ({ cost, projection }) => cost + OFFSET_WEIGHT * projection.offsetM);
-  if (state.anchor && movedM < STEP_M) return { match, state };
-  return { match, state: { anchor: { lat: fix.lat, lon: fix.lon }, hypotheses: pruneHypotheses(match, matches) } };
+  if (isOutlier(fix, state.previousFix)) return { match, state: { ...state, previousFix: null } };
+  if (state.anchor && movedM < STEP_M) return { match, state: { ...state, previousFix: fix } };
+  return { match, state: { anchor: fix, previousFix: fix, hypotheses: pruneHypotheses(match, matches) } };
 }

@@ -30,7 +30,7 @@ export interface FollowerState {
   /** The last position matched on the route. It stays there while the user is off the route. */
   position: RoutePosition;
   hasJoined: boolean;
-  /** False while the user may still be at the start of a route that ends where it starts. */
+  /** False until the user has been on the route away from its end, so that starting there is no arrival. */
   canArrive: boolean;
   hasArrived: boolean;
   isMovingBackward: boolean;
@@ -42,6 +42,8 @@ export const ARRIVAL_RADIUS_M = 25;
 const MAX_ARRIVAL_OFFSET_M = 50;
 /** A recorded route often ends with this much GPS noise around one spot. */
 const MAX_ARRIVAL_REMAINING_M = 200;
+/** Guidance resumes for a user who is on the route this far from its end again, as on a second lap. */
+const ARRIVAL_RESET_M = 200;
 const DEPARTURE_M = 100;
 const BACKWARD_THRESHOLD_M = 100;
 const GAP_APPROACH_M = 50;
@@ -49,23 +51,29 @@ const GAP_APPROACH_M = 50;
 const MIN_GAP_M = 25;
 
 export function createFollowerState(index: SegmentIndex, distanceAlongM = 0): FollowerState {
-  const endSeparationM = computeDistanceM(getEdgePosition(index, 0), getRoutePosition(index, index.lengthM));
   return {
     matcher: createMatcherState(distanceAlongM),
     offRoute: ON_ROUTE_STATE,
     position: getRoutePosition(index, distanceAlongM),
     hasJoined: false,
-    canArrive: endSeparationM > Math.min(index.lengthM / 2, 2 * DEPARTURE_M),
+    canArrive: false,
     hasArrived: false,
     isMovingBackward: false,
   };
 }
 
+function isAwayFromEnd(index: SegmentIndex, position: RoutePosition): boolean {
+  const distanceFromEndsM = Math.min(position.distanceAlongM, index.lengthM - position.distanceAlongM);
+  if (distanceFromEndsM >= Math.min(DEPARTURE_M, index.lengthM / 4)) return true;
+  return computeDistanceM(position, getRoutePosition(index, index.lengthM)) >= DEPARTURE_M;
+}
+
 function hasReachedEnd(index: SegmentIndex, previous: FollowerState, projection: RouteProjection): boolean {
   const remainingM = index.lengthM - projection.distanceAlongM;
-  if (!previous.canArrive || remainingM > Math.min(MAX_ARRIVAL_REMAINING_M, index.lengthM / 2)) return false;
   const distanceToEndM = computeDistanceM(projection, getRoutePosition(index, index.lengthM));
-  return previous.hasArrived || (distanceToEndM <= ARRIVAL_RADIUS_M && projection.offsetM <= MAX_ARRIVAL_OFFSET_M);
+  if (previous.hasArrived) return distanceToEndM <= ARRIVAL_RESET_M;
+  if (!previous.canArrive || remainingM > Math.min(MAX_ARRIVAL_REMAINING_M, index.lengthM / 2)) return false;
+  return distanceToEndM <= ARRIVAL_RADIUS_M && projection.offsetM <= MAX_ARRIVAL_OFFSET_M;
 }
 
 function advanceProgress(
@@ -75,13 +83,12 @@ function advanceProgress(
   projections: [RouteProjection, ...RouteProjection[]],
 ): FollowerState {
   const { match, state: matcher } = matchProgress(index, previous.matcher, fix, projections);
-  const distanceFromEndsM = Math.min(match.distanceAlongM, index.lengthM - match.distanceAlongM);
   return {
     ...previous,
     matcher,
     position: match.projection,
     hasJoined: true,
-    canArrive: previous.canArrive || distanceFromEndsM >= Math.min(DEPARTURE_M, index.lengthM / 4),
+    canArrive: previous.canArrive || isAwayFromEnd(index, match.projection),
     hasArrived: hasReachedEnd(index, previous, match.projection),
     isMovingBackward: match.backwardM >= BACKWARD_THRESHOLD_M,
   };
