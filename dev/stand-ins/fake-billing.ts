@@ -5,7 +5,7 @@ import { createStandInStore } from './stand-in-store';
 const PRODUCT: Product = { id: 'featured-maps-yearly', displayPrice: '€19.99', period: 'year' };
 
 /** `hang` answers once another behavior is selected. `unavailable` is a build without a store. */
-export type BillingBehavior = 'succeed' | 'cancel' | 'fail' | 'hang' | 'unavailable';
+type BillingBehavior = 'succeed' | 'cancel' | 'fail' | 'hang' | 'unavailable';
 
 interface FakeBillingState {
   behavior: BillingBehavior;

@@ -15,7 +15,7 @@ export const CASING_WIDTH = 3;
 export const DASH_PATTERN = [6, 6];
 export const POLYGON_STROKE_WIDTH = 1.5;
 
-/** A line is redrawn only when its object identity changes. */
+/** A line is redrawn only when its style or the identity of its `coordinates` changes. */
 export interface MapLine {
   id: string;
   coordinates: readonly Coordinate[];
@@ -40,6 +40,8 @@ export interface MapMarker {
   size: number;
   /** Clockwise from north. Without it, the marker stays upright. */
   rotationDeg?: number;
+  /** Keeps it above markers that are added later. */
+  isOnTop?: boolean;
   /** The accessible name. */
   label?: string;
   onPress?(): void;

@@ -25,7 +25,7 @@ export type TerrainCommand =
   | { type: 'moveCamera'; command: TerrainCameraCommand }
   | { type: 'startFlight'; segments: Coordinate[][] }
   | { type: 'stopFlight' }
-  | { type: 'resolveTile'; requestId: number; base64: string | null };
+  | { type: 'resolveTile'; requestId: string; base64: string | null };
 
 /** From the 3D page to the app. */
 export type TerrainEvent =
@@ -34,7 +34,7 @@ export type TerrainEvent =
   /** The first view is drawn. */
   | { type: 'drawn' }
   | { type: 'failed'; failure: TerrainFailure }
-  | { type: 'tileRequested'; requestId: number; kind: TerrainTileKind; tile: TileAddress }
+  | { type: 'tileRequested'; requestId: string; kind: TerrainTileKind; tile: TileAddress }
   /** `fraction` is null once the flight has ended or the user has interrupted it. */
   | { type: 'flightProgressed'; fraction: number | null };
 

@@ -21,9 +21,9 @@ export function createMapStyle({ tileSize, maxZoom }: { tileSize: number; maxZoo
   return {
     version: 8,
     sources: {
-      // maplibre-gl loads terrain at a lower resolution than a hillshade, so they need separate sources.
       terrain: elevationSource,
-      [HILLSHADE_ID]: elevationSource,
+      // maplibre-gl doubles the tile size of terrain. With the same size here, both sources load the same tiles.
+      [HILLSHADE_ID]: { ...elevationSource, tileSize: 2 * tileSize },
       [LINES_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     terrain: { source: 'terrain', exaggeration: 1.2 },

@@ -1,7 +1,7 @@
 import { toLatLon } from '@tarnway/core/geo/coordinate';
 import type { Coordinate } from '@tarnway/core/geo/types';
 import { TILE_SIZE } from '@tarnway/core/map/camera';
-import { Fragment, memo, useState } from 'react';
+import { Fragment, memo, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import {
@@ -70,10 +70,10 @@ const NativePolygon = memo(function NativePolygon({
 });
 
 /** Round caps would turn dashes into dots on Android, and would let a casing cover the end of the previous line. */
-const NativeLine = memo(function NativeLine({ line, index }: { line: MapLine; index: number }) {
-  const { color, width = DEFAULT_LINE_WIDTH, style = 'cased' } = line;
-  if (line.coordinates.length < 2) return null;
-  const coordinates = toLatLngs(line.coordinates);
+const NativeLine = memo(function NativeLine(line: MapLine & { index: number }) {
+  const { color, width = DEFAULT_LINE_WIDTH, style = 'cased', index } = line;
+  const coordinates = useMemo(() => toLatLngs(line.coordinates), [line.coordinates]);
+  if (coordinates.length < 2) return null;
   return (
     <>
       {style === 'cased' && (
@@ -98,14 +98,13 @@ const NativeLine = memo(function NativeLine({ line, index }: { line: MapLine; in
 
 interface NativeMarkerProps {
   marker: MapMarker;
-  zIndex: number;
   /** The rotation of the marker on the screen. */
   screenRotationDeg: number;
 }
 
 /** Android rasterizes the content and rotates the bitmap. Apple Maps ignores `rotation`, so there the content rotates. */
-const NativeMarker = memo(function NativeMarker({ marker, zIndex, screenRotationDeg }: NativeMarkerProps) {
-  const { position, size, rotationDeg, label, content, onPress } = marker;
+const NativeMarker = memo(function NativeMarker({ marker, screenRotationDeg }: NativeMarkerProps) {
+  const { position, size, rotationDeg, isOnTop, label, content, onPress } = marker;
   const sizeStyle = { width: size, height: size };
   return (
     <Marker
@@ -113,7 +112,8 @@ const NativeMarker = memo(function NativeMarker({ marker, zIndex, screenRotation
       anchor={CENTER_ANCHOR}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg}
-      zIndex={zIndex}
+      // Android reads it only when the marker is created, so it cannot be an index in the list.
+      zIndex={isOnTop ? 1 : 0}
       accessibilityLabel={label}
       stopPropagation
       onPress={() => onPress?.()}
@@ -145,15 +145,13 @@ export function NativeLayers({ tileLayers, polygons, lines, markers, headingDeg 
           <NativePolygon key={polygon.id} polygon={polygon} />
         ))}
         {lines.map((line, index) => (
-          <NativeLine key={line.id} line={line} index={index} />
+          <NativeLine key={line.id} {...line} index={index} />
         ))}
       </Fragment>
-      {markers.map((marker, index) => (
-        // Android reads the zIndex of a marker only when it is created.
+      {markers.map((marker) => (
         <NativeMarker
-          key={`${marker.id}:${index}`}
+          key={marker.id}
           marker={marker}
-          zIndex={index}
           screenRotationDeg={marker.rotationDeg === undefined ? 0 : marker.rotationDeg - headingDeg}
         />
       ))}

@@ -48,6 +48,7 @@ export function usePositionOverlay(): { polygons: MapPolygon[]; markers: MapMark
     position: fix,
     size: POSITION_SYMBOL_SIZE,
     rotationDeg: headingDeg ?? 0,
+    isOnTop: true,
     label: t(isCurrent ? 'map.position' : 'map.stalePosition'),
     content: <PositionSymbol color={color} hasCone={hasCone} />,
   };

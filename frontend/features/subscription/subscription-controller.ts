@@ -1,14 +1,15 @@
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { createStoredValue } from '../../database/stored-value';
+import { ignoreDiskFull } from '../errors/ignore-disk-full';
 import type { FeatureContext } from '../feature-context';
 
-export type BillingOperation = 'purchase' | 'restore';
+type BillingOperation = 'purchase' | 'restore';
 
 /** Why the last operation unlocked nothing. A canceled purchase has no failure. */
 export type BillingFailure = { kind: 'nothingToRestore' } | { kind: BillingOperation; message: string };
 
-export interface SubscriptionState {
+interface SubscriptionState {
   isPaywallOpen: boolean;
   pendingOperation: BillingOperation | null;
   failure: BillingFailure | null;
@@ -45,15 +46,17 @@ export async function createSubscriptionController({ services, database, setting
 
   function setLapseNotice(isShown: boolean): Promise<void> {
     store.setState({ hasLapseNotice: isShown });
-    return isShown ? storedLapseNotice.writeValue(true) : storedLapseNotice.deleteValue();
+    return (isShown ? storedLapseNotice.writeValue(true) : storedLapseNotice.deleteValue()).catch(ignoreDiskFull);
   }
 
   async function applyEntitlement(isActive: boolean): Promise<void> {
-    const hasChanged = isActive !== isEntitled;
+    if (!isActive && !isEntitled) return;
     isEntitled = isActive;
-    // The setting lags behind `isEntitled` while a write is pending, or after one has failed.
-    if (!hasChanged && isActive === settings.store.getState().subscriptionActive) return;
-    await settings.updateSettings({ subscriptionActive: isActive });
+    await settings.updateSettings({ subscriptionActive: isActive }).catch((error: unknown) => {
+      ignoreDiskFull(error);
+      // The store's answer applies even if it cannot be saved. The store reports it again after a restart.
+      settings.store.setState({ subscriptionActive: isActive });
+    });
     if (isActive) {
       handleUnlocked?.();
       closePaywall();

@@ -13,9 +13,9 @@ export function useRouteOverview({ lines = [] }: MapOverlay): void {
   const guidanceKey = useStoreValue(guidance.store, (state) =>
     state.status === 'idle' ? null : (state.routeId ?? 'backtrack'),
   );
-  const routeKey = lines.length > 0 ? guidanceKey : null;
+  const isLoading = guidanceKey !== null && lines.length === 0;
   // Guidance that is restored at start-up is under way, so it is not framed.
-  const lastRouteKeyRef = useRef(guidanceKey);
+  const lastKeyRef = useRef(guidanceKey);
 
   const showOverview = useEffectEvent(() => {
     const bounds = computeBoundingBox(lines.flatMap((line) => line.coordinates));
@@ -29,8 +29,9 @@ export function useRouteOverview({ lines = [] }: MapOverlay): void {
   });
 
   useEffect(() => {
-    const isNewRoute = routeKey !== null && routeKey !== lastRouteKeyRef.current;
-    lastRouteKeyRef.current = routeKey;
+    if (isLoading) return undefined;
+    const isNewRoute = guidanceKey !== null && guidanceKey !== lastKeyRef.current;
+    lastKeyRef.current = guidanceKey;
     return isNewRoute ? showOverview() : undefined;
-  }, [routeKey]);
+  }, [guidanceKey, isLoading]);
 }

@@ -20,7 +20,7 @@ export function useSceneSync(
     () => (line ? createSegmentLines('scene', line.segments, { color: mapColors[line.kind] }) : []),
     [line],
   );
-  const sentLinesRef = useRef(new WeakSet<MapLine>());
+  const sentCoordinatesRef = useRef(new WeakSet<MapLine['coordinates']>());
 
   useEffect(() => {
     page?.sendCommand({ type: 'setMapTiles', maxZoom: Math.max(0, ...tileLayers.map((layer) => layer.maxNativeZoom)) });
@@ -35,8 +35,8 @@ export function useSceneSync(
   useEffect(() => {
     if (!page) return;
     const lines = [...sceneLines, ...(trackLines ?? [])];
-    const changedLines = lines.filter((mapLine) => !sentLinesRef.current.has(mapLine));
+    const changedLines = lines.filter((mapLine) => !sentCoordinatesRef.current.has(mapLine.coordinates));
     page.sendCommand({ type: 'setLines', lineIds: lines.map((mapLine) => mapLine.id), changedLines });
-    sentLinesRef.current = new WeakSet(lines);
+    sentCoordinatesRef.current = new WeakSet(lines.map((mapLine) => mapLine.coordinates));
   }, [page, sceneLines, trackLines]);
 }
