@@ -8,6 +8,8 @@ export type FileErrorCode =
   | 'unsupportedEncoding'
   | 'truncated'
   | 'damaged'
+  | 'invalidXml'
+  | 'invalidJson'
   | 'invalidPosition'
   | 'noPositions'
   | 'tooLarge'

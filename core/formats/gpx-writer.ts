@@ -37,14 +37,9 @@ function formatTextElement(tagName: string, text: string): string {
   return text && `<${tagName}>${escapeUTF8(text.replace(NON_XML_CHARACTER_PATTERN, ''))}</${tagName}>`;
 }
 
-/** Rounds to about 1 cm. `xsd:decimal` has no exponent, which `String` uses below 1e-6. */
-function formatDegrees(degrees: number): string {
-  return degrees.toFixed(7);
-}
-
-function formatPointStart(tagName: string, lat: number, lon: number): string {
-  // The schema's longitude range excludes +180.
-  return `<${tagName} lat="${formatDegrees(lat)}" lon="${formatDegrees(lon > 179.99999995 ? -180 : lon)}">`;
+/** Rounds to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
+function formatPosition(lat: number, lon: number): string {
+  return `lat="${lat.toFixed(7)}" lon="${(lon > 179.9999999 ? -180 : lon).toFixed(7)}"`;
 }
 
 function formatElevation(ele: number | null | undefined): string {
@@ -53,34 +48,48 @@ function formatElevation(ele: number | null | undefined): string {
 
 function formatWaypoint({ lat, lon, name, note, kind }: WaypointFields): string {
   const text = formatTextElement('name', name) + formatTextElement('desc', note);
-  return `${formatPointStart('wpt', lat, lon)}${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
+  return `<wpt ${formatPosition(lat, lon)}>${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
 }
 
-function formatSensorExtensions({ hr, cadence, powerW, speedSensor }: FilePoint): string {
-  let values = '';
-  if (hr !== null) values += `<gpxtpx:hr>${Math.round(hr)}</gpxtpx:hr>`;
-  if (cadence !== null) values += `<gpxtpx:cad>${Math.round(cadence)}</gpxtpx:cad>`;
-  if (speedSensor !== null) values += `<gpxtpx:speed>${speedSensor.toFixed(2)}</gpxtpx:speed>`;
-  let extensions = values && `<gpxtpx:TrackPointExtension>${values}</gpxtpx:TrackPointExtension>`;
-  if (powerW !== null) {
-    const watts = Math.round(powerW);
-    extensions += `${STRAVA_POWER_START_TAG}${watts}</power><gpxpx:PowerInWatts>${watts}</gpxpx:PowerInWatts>`;
-  }
-  return extensions && `<extensions>${extensions}</extensions>`;
-}
-
-/** `Date.toISOString` is the slowest step of a point, so it runs once per minute of track. */
-function createTimeFormatter(): (timeMs: number) => string {
-  let minuteStartMs = NaN;
-  let minutePrefix = '';
-  return (timeMs) => {
-    const startMs = Math.floor(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
-    if (startMs !== minuteStartMs) {
-      minuteStartMs = startMs;
-      minutePrefix = new Date(startMs).toISOString().slice(0, -'00.000Z'.length);
+/** Concatenation dominates the cost of a point, and most values repeat along a track. */
+function memoizeFormat(formatValue: (value: number) => string): (value: number) => string {
+  const texts = new Map<number, string>();
+  return (value) => {
+    let text = texts.get(value);
+    if (text === undefined) {
+      text = formatValue(value);
+      texts.set(value, text);
     }
-    const seconds = Math.floor(timeMs - startMs) / 1000;
-    return `<time>${minutePrefix}${seconds < 10 ? '0' : ''}${seconds}Z</time>`;
+    return text;
+  };
+}
+
+function createSensorFormatter(): (point: FilePoint) => string {
+  const formatHr = memoizeFormat((hr) => `<gpxtpx:hr>${Math.round(hr)}</gpxtpx:hr>`);
+  const formatCadence = memoizeFormat((cadence) => `<gpxtpx:cad>${Math.round(cadence)}</gpxtpx:cad>`);
+  const formatPower = memoizeFormat(
+    (watts) => `${STRAVA_POWER_START_TAG}${watts}</power><gpxpx:PowerInWatts>${watts}</gpxpx:PowerInWatts>`,
+  );
+  return ({ hr, cadence, powerW, speedSensor }) => {
+    let values = hr === null ? '' : formatHr(hr);
+    if (cadence !== null) values += formatCadence(cadence);
+    if (speedSensor !== null) values += `<gpxtpx:speed>${speedSensor.toFixed(2)}</gpxtpx:speed>`;
+    const start = powerW === null ? '<extensions>' : `<extensions>${formatPower(Math.round(powerW))}`;
+    if (values) return `${start}<gpxtpx:TrackPointExtension>${values}</gpxtpx:TrackPointExtension></extensions>`;
+    return powerW === null ? '' : `${start}</extensions>`;
+  };
+}
+
+function createTimeFormatter(): (timeMs: number) => string {
+  const formatMinute = memoizeFormat((minute) =>
+    `<time>${new Date(minute * MS_PER_MINUTE).toISOString()}`.slice(0, -'00.000Z'.length),
+  );
+  const formatSeconds = memoizeFormat(
+    (offsetMs) => `${offsetMs < 10_000 ? '0' : ''}${Math.floor(offsetMs) / 1000}Z</time>`,
+  );
+  return (timeMs) => {
+    const minute = Math.floor(timeMs / MS_PER_MINUTE);
+    return formatMinute(minute) + formatSeconds(timeMs - minute * MS_PER_MINUTE);
   };
 }
 
@@ -107,14 +116,15 @@ export interface GpxTrackWriter {
 
 export function createGpxTrackWriter(trackHeader: GpxTrackHeader): GpxTrackWriter {
   const formatTime = createTimeFormatter();
+  const formatSensorValues = createSensorFormatter();
   let segmentIndex: number | null = null;
 
   function formatPoint(point: FilePoint): string {
     const segmentBreak = segmentIndex !== null && segmentIndex !== point.segmentIndex ? SEGMENT_BREAK : '';
     segmentIndex = point.segmentIndex;
-    const start = formatPointStart('trkpt', point.lat, point.lon);
+    const position = formatPosition(point.lat, point.lon);
     const time = point.timeMs === null ? '' : formatTime(point.timeMs);
-    return `${segmentBreak}${start}${formatElevation(point.ele)}${time}${formatSensorExtensions(point)}</trkpt>\n`;
+    return `${segmentBreak}<trkpt ${position}>${formatElevation(point.ele)}${time}${formatSensorValues(point)}</trkpt>\n`;
   }
 
   return {
@@ -136,8 +146,8 @@ export function* generateRouteGpx(
       .slice(startIndex, startIndex + ROUTE_CHUNK_POINT_COUNT)
       .map((coordinate, offset) => {
         const segmentBreak = breakIndexes.has(startIndex + offset) ? SEGMENT_BREAK : '';
-        const start = formatPointStart('trkpt', coordinate[1], coordinate[0]);
-        return `${segmentBreak}${start}${formatElevation(coordinate[2])}</trkpt>\n`;
+        const position = formatPosition(coordinate[1], coordinate[0]);
+        return `${segmentBreak}<trkpt ${position}>${formatElevation(coordinate[2])}</trkpt>\n`;
       })
       .join('');
   }

@@ -6,6 +6,14 @@ import type { ProgressCallback } from './types';
 /** Each point is one array. The remainder allows for features and their properties. */
 const MAX_CONTAINER_COUNT = 2 * MAX_POINT_COUNT;
 
+const STRING_OR_NON_FINITE_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN|-?Infinity/g;
+
+/** Python writes `NaN` for a missing value, which JSON does not allow. */
+function replaceNonFiniteNumbers(json: string): string {
+  if (!json.includes('NaN') && !json.includes('Infinity')) return json;
+  return json.replace(STRING_OR_NON_FINITE_PATTERN, (token) => (token.startsWith('"') ? token : 'null'));
+}
+
 /** Checks nesting and the count of arrays and objects first, because `JSON.parse` has no limits and cannot stop. */
 export async function parseJson(bytes: Uint8Array, onProgress: ProgressCallback): Promise<unknown> {
   const chunks: string[] = [];
@@ -33,8 +41,8 @@ export async function parseJson(bytes: Uint8Array, onProgress: ProgressCallback)
 
   await decodeTextChunks(bytes, scanChunk, onProgress);
   try {
-    return JSON.parse(chunks.join(''));
+    return JSON.parse(replaceNonFiniteNumbers(chunks.join('')));
   } catch (error) {
-    throw new FileError(depth > 0 ? 'truncated' : 'damaged', String(error));
+    throw new FileError(depth > 0 ? 'truncated' : 'invalidJson', String(error));
   }
 }

@@ -14,6 +14,8 @@ import type { ProgressCallback, TrackFile } from './types';
 import { parseXml, type XmlReader } from './xml-parser';
 
 const ZIP_SIGNATURE = 'PK';
+/** The second form is GeoJSON with stray text before it, which gets the message for invalid JSON. */
+const GEOJSON_PATTERN = /^\{|"type"\s*:\s*"Feature/;
 const UNZIP_PROGRESS_FRACTION = 0.3;
 
 const XML_FORMATS_BY_ROOT_NAME = new Map([
@@ -44,7 +46,7 @@ async function readByContent(bytes: Uint8Array, onProgress: ProgressCallback): P
   assertByteCount(bytes.length, MAX_OTHER_BYTE_COUNT);
   if (isFit) return readFit(bytes, onProgress);
   if (head.startsWith(ZIP_SIGNATURE)) return readKmz(bytes, onProgress);
-  if (head.startsWith('{')) return readGeoJson(await parseJson(bytes, onProgress));
+  if (GEOJSON_PATTERN.test(head)) return readGeoJson(await parseJson(bytes, onProgress));
   throw new FileError(head === '' ? 'empty' : 'unknownFormat');
 }
 

@@ -81,7 +81,7 @@ export async function parseXml(
   });
   parser.on('error', (error) => {
     if (isInputComplete) throw new FileError('truncated', error.message);
-    throw new FileError(reader ? 'damaged' : 'unknownFormat', error.message);
+    throw new FileError(reader ? 'invalidXml' : 'unknownFormat', error.message);
   });
 
   /** Each write ends before a `<`, because saxen misreads a tag that is split inside an attribute value. */
@@ -91,7 +91,7 @@ export async function parseXml(
       unwrittenXml += chunk;
       return;
     }
-    if (++writesWithoutElement > MAX_WRITES_WITHOUT_ELEMENT) throw new FileError('damaged', 'unterminated markup');
+    if (++writesWithoutElement > MAX_WRITES_WITHOUT_ELEMENT) throw new FileError('invalidXml', 'unterminated markup');
     parser.write(removeSpaceAroundEquals(unwrittenXml + chunk.slice(0, splitIndex)));
     unwrittenXml = chunk.slice(splitIndex);
   }

@@ -12,6 +12,8 @@ import { splitIntoSegments } from './route-line';
 import type { RouteLine, RouteShape, RouteSummary } from './types';
 
 const CHUNK_COORDINATE_COUNT = 2500;
+/** Douglas-Peucker takes quadratic time on a regular zigzag. */
+const SIMPLIFICATION_COORDINATE_COUNT = 500;
 const MAX_OUTLINE_COORDINATE_COUNT = 4000;
 const OUTLINE_PROFILE_BUCKET_COUNT = 150;
 const MAX_THUMBNAIL_COORDINATE_COUNT = 150;
@@ -76,8 +78,8 @@ async function simplifyInChunks(line: RouteLine, onProgress: ProgressCallback): 
   let reportedCount = 0;
   for (const segment of splitIntoSegments(line)) {
     const chunks: Coordinate[][] = [];
-    for (let chunkStart = 0; chunkStart < segment.length; chunkStart += CHUNK_COORDINATE_COUNT) {
-      const chunk = segment.slice(chunkStart, chunkStart + CHUNK_COORDINATE_COUNT);
+    for (let chunkStart = 0; chunkStart < segment.length; chunkStart += SIMPLIFICATION_COORDINATE_COUNT) {
+      const chunk = segment.slice(chunkStart, chunkStart + SIMPLIFICATION_COORDINATE_COUNT);
       chunks.push(...simplifySegments([chunk], chunk.length * retainedFraction));
       processedCount += chunk.length;
       if (processedCount - reportedCount < CHUNK_COORDINATE_COUNT) continue;

@@ -3,12 +3,29 @@ import { generateRouteGpx } from '../../core/formats/gpx-writer';
 import type { Coordinate } from '../../core/geo/types';
 import { buildRouteLine } from '../../core/route/route-line';
 import type { WaypointFields } from '../../core/route/types';
+import type { SampleTrail } from '../../dev/terrain/sample-trails';
 import { getButton, openTab, tapButton } from './phone';
 
 interface RouteFixture {
   name: string;
   segments: Coordinate[][];
   waypoints?: (Pick<WaypointFields, 'name' | 'lat' | 'lon'> & Partial<WaypointFields>)[];
+}
+
+export function toRouteFixture({ name, geometry, waypoints }: SampleTrail): RouteFixture {
+  return { name, segments: [geometry], waypoints };
+}
+
+export function formatGeoJson(routes: RouteFixture[]) {
+  const features = routes.flatMap(({ name, segments, waypoints = [] }) => [
+    { type: 'Feature', properties: { name }, geometry: { type: 'MultiLineString', coordinates: segments } },
+    ...waypoints.map(({ lat, lon, ...properties }) => ({
+      type: 'Feature',
+      properties,
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    })),
+  ]);
+  return JSON.stringify({ type: 'FeatureCollection', features });
 }
 
 export function formatRouteGpx({ name, segments, waypoints = [] }: RouteFixture) {
@@ -34,4 +51,10 @@ export async function importRoute(phone: Locator, route: RouteFixture) {
   await pickFile(phone, 'Import', 'route.gpx', formatRouteGpx(route));
   await tapButton(phone, 'Save route');
   await expect(getButton(phone, 'Follow')).toBeVisible();
+}
+
+/** Starts guidance from Route detail, for a route that has no offline map. */
+export async function followRoute(phone: Locator) {
+  await tapButton(phone, 'Follow');
+  await tapButton(phone, 'Follow anyway');
 }

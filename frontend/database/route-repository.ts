@@ -22,12 +22,18 @@ function matchRoutes(routeIds: readonly string[], state: RouteState) {
   return and(inArray(routes.id, routeIds), eq(routes.state, state));
 }
 
+/** Resolves to whether any of the routes was in the state `transition.from`. */
 export async function updateRouteState(
   connection: Connection,
   routeIds: readonly string[],
   transition: { from: RouteState; to: RouteState },
-): Promise<void> {
-  await connection.update(routes).set({ state: transition.to }).where(matchRoutes(routeIds, transition.from));
+): Promise<boolean> {
+  const updatedRows = await connection
+    .update(routes)
+    .set({ state: transition.to })
+    .where(matchRoutes(routeIds, transition.from))
+    .returning({ id: routes.id });
+  return updatedRows.length > 0;
 }
 
 export function createRouteRepository({ runQuery }: Database) {

@@ -3,8 +3,9 @@ import { useRuntime } from '../contexts/RuntimeContext';
 import { useStoreValue } from './useStoreValue';
 
 export function useRouteList() {
-  const { routes } = useRuntime();
-  const revision = useStoreValue(routes.store, (state) => state.revision);
+  const { routes, waypoints } = useRuntime();
+  // The list counts waypoints. Their revision also grows with each change to a route.
+  const revision = useStoreValue(waypoints.store, (state) => state.revision);
   return useQuery({ queryKey: ['routeList', revision], queryFn: routes.listRoutes, placeholderData: keepPreviousData });
 }
 

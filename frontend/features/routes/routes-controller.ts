@@ -69,7 +69,10 @@ export async function createRoutesController(
   }
 
   async function deleteRoute(routeId: string): Promise<void> {
-    await database.runQuery((connection) => updateRouteState(connection, [routeId], { from: 'saved', to: 'deleted' }));
+    const isHidden = await database.runQuery((connection) =>
+      updateRouteState(connection, [routeId], { from: 'saved', to: 'deleted' }),
+    );
+    if (!isHidden) return;
     await emitChange({ routeId, type: 'deleted' });
     toasts.showToast({
       message: t('routes.deleted'),

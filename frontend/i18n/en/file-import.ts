@@ -56,6 +56,8 @@ export const fileImport = {
     unsupportedEncoding: 'The file’s text encoding, {{detail}}, isn’t supported. Save it as UTF-8.',
     truncated: 'The file is cut off before its end. Download or export it again.',
     damaged: 'The file is damaged: its content doesn’t follow its format. Download or export it again.',
+    invalidXml: 'The file isn’t valid XML ({{detail}}). Download or export it again.',
+    invalidJson: 'The file isn’t valid JSON. Remove any comments, trailing commas or text outside its braces.',
     invalidPosition:
       'The file has an invalid position ({{detail}}). Latitude must be within ±90° and longitude within ±180°.',
     noPositions: 'The file has no track, route or waypoint with a position.',

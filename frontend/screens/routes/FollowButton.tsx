@@ -6,20 +6,22 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { useRouteCoverage } from '../offline-packs/useRouteCoverage';
 
 /** Starts guidance and shows the Map tab. If part of the route has no offline map, it says so first. */
 export function FollowButton({ routeId }: { routeId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { guidance } = useRuntime();
+  const { guidance, offlinePacks } = useRuntime();
   const isFollowed = useStoreValue(guidance.store, (state) => state.routeId === routeId);
-  const coveredPercent = Math.floor((useRouteCoverage(routeId).fraction ?? 1) * 100);
-  const [isWarning, setIsWarning] = useState(false);
+  /** The covered share of the route, while the warning is open. */
+  const [coveredPercent, setCoveredPercent] = useState<number | null>(null);
   const showMap = () => navigation.popTo('Tabs', { screen: 'Map' });
   const [followRoute, isStarting] = useAsyncAction(async () => {
-    setIsWarning(false);
-    if (await guidance.startGuidance(routeId)) showMap();
+    const isWarned = coveredPercent !== null;
+    setCoveredPercent(null);
+    const coverage = isWarned ? null : await offlinePacks.readRouteCoverage(routeId);
+    if (coverage && coverage.fraction < 1) setCoveredPercent(Math.floor(coverage.fraction * 100));
+    else if (await guidance.startGuidance(routeId)) showMap();
   });
 
   if (isFollowed && !isStarting)
@@ -28,21 +30,15 @@ export function FollowButton({ routeId }: { routeId: string }) {
   const shortfall = coveredPercent === 0 ? 'none' : 'partial';
   return (
     <>
-      <Button
-        isFlexible
-        icon="navigate"
-        label={t('routes.follow')}
-        isLoading={isStarting}
-        onPress={coveredPercent < 100 ? () => setIsWarning(true) : followRoute}
-      />
+      <Button isFlexible icon="navigate" label={t('routes.follow')} isLoading={isStarting} onPress={followRoute} />
       <Dialog
-        isOpen={isWarning}
+        isOpen={coveredPercent !== null}
         icon="cloud-offline"
         title={t(`routes.shortfall.${shortfall}`, { percent: coveredPercent })}
         message={t('routes.shortfall.message')}
         cancelLabel={t('routes.shortfall.cancel')}
         confirmButton={{ label: t('routes.shortfall.confirm'), onPress: followRoute }}
-        onClose={() => setIsWarning(false)}
+        onClose={() => setCoveredPercent(null)}
       />
     </>
   );
