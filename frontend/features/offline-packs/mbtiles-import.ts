@@ -3,6 +3,7 @@ import type { OfflinePack } from '@tarnway/core/tiles/pack';
 import { hasSpaceFor } from '@tarnway/core/tiles/pack-plan';
 import { readTileSize } from '@tarnway/core/tiles/tile-image';
 import { computeRangeBounds, countTiles, iterateTiles } from '@tarnway/core/tiles/tile-range';
+import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import type { OfflinePackRepository } from '../../database/offline-pack-repository';
 import type { PickedFile } from '../../services/file-picker';
@@ -34,10 +35,11 @@ async function describePack(
   const maxZoom = tileRanges[tileRanges.length - 1]?.z ?? minZoom;
   const tileSize = readTileSize(await mbtiles.readTile({ z: minZoom, x: minX, y: minY }));
   if (!tileSize) throw createImportError('tileSize');
+  const baseName = file.name.replace(/\.mbtiles$/i, '').slice(0, MAX_NAME_LENGTH);
   const tileCount = countTiles(tileRanges);
   return {
     id,
-    name: (await mbtiles.readMetadata('name')) || file.name.replace(/(.)\.mbtiles$/i, '$1').slice(0, MAX_NAME_LENGTH),
+    name: (await mbtiles.readMetadata('name')) || baseName || t('offlinePacks.import.defaultName'),
     sourceId: id,
     sourceName: 'MBTiles',
     attribution: await mbtiles.readMetadata('attribution'),

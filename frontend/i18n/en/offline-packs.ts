@@ -114,6 +114,7 @@ export const offlinePacks = {
   },
   import: {
     action: 'Import MBTiles file',
+    defaultName: 'Imported map',
     progress: 'Importing · {{percent}}%',
     progressLabel: 'Import of {{name}}',
     errors: {

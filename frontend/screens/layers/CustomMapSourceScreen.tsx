@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
+import { Dialog } from '../../components/Dialog';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -15,9 +16,9 @@ import { TextField } from '../../components/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { getUserMessage } from '../../features/errors/user-error';
 import type { SourcePreview } from '../../features/map-sources/source-previews';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createMeasurement } from '../../i18n/formatter';
+import { useDiscardGuard } from '../waypoints/useDiscardGuard';
 import { SourcePreviewCard } from './SourcePreviewCard';
 
 const MAX_ZOOM_STEPS = listZooms(CUSTOM_MAX_ZOOM_LIMITS);
@@ -26,12 +27,12 @@ const DEFAULT_MAX_ZOOM = 16;
 export function CustomMapSourceScreen() {
   const { t } = useTranslation();
   const { mapSources, mapViewport, toasts } = useRuntime();
-  const navigation = useAppNavigation();
   const [address, setAddress] = useState('');
   const [maxZoom, setMaxZoom] = useState(DEFAULT_MAX_ZOOM);
   const [name, setName] = useState('');
   const [attribution, setAttribution] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const guard = useDiscardGuard([name, address, attribution].some(Boolean));
   const isNameBlank = name.trim() === '';
   const { data: preview, ...check } = useMutation({
     mutationFn: () => mapSources.fetchPreview(address, mapViewport.store.getState().camera.center, maxZoom),
@@ -44,7 +45,7 @@ export function CustomMapSourceScreen() {
     if (isNameBlank) return;
     await mapSources.selectSource(await mapSources.addCustomSource({ ...fields, name, attribution, maxZoom }));
     toasts.showToast({ message: t('layers.custom.added', { name: name.trim() }) });
-    navigation.goBack();
+    guard.closeScreen();
   });
 
   function changeAddress(text: string) {
@@ -120,6 +121,15 @@ export function CustomMapSourceScreen() {
         </InsetList>
       </Card>
       <SourcePreviewCard preview={preview} />
+      <Dialog
+        isOpen={guard.isConfirming}
+        tone="danger"
+        title={t('layers.custom.discard.title')}
+        message={t('layers.custom.discard.message')}
+        cancelLabel={t('layers.custom.discard.cancel')}
+        confirmButton={{ label: t('layers.custom.discard.confirm'), onPress: guard.discardChanges }}
+        onClose={guard.keepEditing}
+      />
     </Screen>
   );
 }

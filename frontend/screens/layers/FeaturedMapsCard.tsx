@@ -8,6 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { InlineNote } from './InlineNote';
 import { SelectedSourceDetails } from './SelectedSourceDetails';
+import { SourceCredits } from './SourceCredits';
 import { SourceOption } from './SourceOption';
 import { TerrainPicture } from './TerrainPicture';
 import { ThumbnailOption } from './ThumbnailOption';
@@ -19,6 +20,7 @@ export function FeaturedMapsCard() {
   const { subscription } = useRuntime();
   const navigation = useAppNavigation();
   const { sources, selectedSource, lockedSelection, subscriptionActive } = useMapSources();
+  const featuredSources = sources.filter((source) => source.kind === 'featured');
   const openTerrain = () => navigation.navigate('Terrain');
   return (
     <Card style={{ borderColor: tones.premium.badge }}>
@@ -30,11 +32,9 @@ export function FeaturedMapsCard() {
         accessory={<Pill variant="gold" label={t('layers.featured.premium')} />}
       />
       <Grid gap="xs">
-        {sources
-          .filter((source) => source.kind === 'featured')
-          .map((source) => (
-            <SourceOption key={source.id} source={source} />
-          ))}
+        {featuredSources.map((source) => (
+          <SourceOption key={source.id} source={source} />
+        ))}
         <ThumbnailOption
           name={t('layers.featured.terrain')}
           caption={t('layers.styles.worldwide')}
@@ -51,6 +51,7 @@ export function FeaturedMapsCard() {
           text={t('layers.featured.lapsed', { source: lockedSelection.name, fallback: selectedSource.name })}
         />
       )}
+      <SourceCredits sources={featuredSources} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Grid } from '../../components/Grid';
 import { Icon } from '../../components/Icon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SelectedSourceDetails } from './SelectedSourceDetails';
+import { SourceCredits } from './SourceCredits';
 import { SourceOption } from './SourceOption';
 import { ThumbnailOption } from './ThumbnailOption';
 import { useMapSources } from './useMapSources';
@@ -13,6 +14,7 @@ export function MapStyleCard() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { sources, selectedSource } = useMapSources();
+  const freeSources = sources.filter((source) => source.kind !== 'featured');
   return (
     <Card>
       <CardHeading
@@ -22,11 +24,9 @@ export function MapStyleCard() {
         subtitle={t('layers.styles.subtitle')}
       />
       <Grid gap="xs">
-        {sources
-          .filter((source) => source.kind !== 'featured')
-          .map((source) => (
-            <SourceOption key={source.id} source={source} />
-          ))}
+        {freeSources.map((source) => (
+          <SourceOption key={source.id} source={source} />
+        ))}
         <ThumbnailOption
           name={t('layers.styles.add')}
           caption={t('layers.styles.addCaption')}
@@ -36,6 +36,7 @@ export function MapStyleCard() {
         </ThumbnailOption>
       </Grid>
       {selectedSource.kind !== 'featured' && <SelectedSourceDetails source={selectedSource} />}
+      <SourceCredits sources={freeSources} />
     </Card>
   );
 }

@@ -27,7 +27,8 @@ export function MbtilesImportRow() {
         onPress={pickAndImport}
       />
     );
-  const { fileName: name, fraction } = progress;
+  const { fileName, fraction } = progress;
+  const name = fileName || t('offlinePacks.import.defaultName');
   return (
     <ListRow
       icon="arrow-down"

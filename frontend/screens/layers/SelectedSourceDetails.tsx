@@ -1,14 +1,12 @@
 import { findMaxZoomAt } from '@tarnway/core/tiles/map-source';
 import type { MapSource } from '@tarnway/core/tiles/types';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Flex';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { InlineNote } from './InlineNote';
 import { RemoveSourceButton } from './RemoveSourceButton';
 
-/** The limits and the attribution of the selected source. */
+/** The limits and the actions of the selected source. */
 export function SelectedSourceDetails({ source }: { source: MapSource }) {
   const { t } = useTranslation();
   const { mapSources, mapViewport } = useRuntime();
@@ -18,13 +16,10 @@ export function SelectedSourceDetails({ source }: { source: MapSource }) {
   );
   const names = { source: source.name, coverage: source.coverageName ?? '', fallback: mapSources.defaultSource.name };
   return (
-    <Column gap="sm">
+    <>
       {isOutsideCoverage && <InlineNote tone="premium" text={t('layers.styles.outsideCoverage', names)} />}
       {!source.allowsPacks && <InlineNote tone="neutral" text={t('layers.styles.viewOnlyNote', names)} />}
-      <AppText variant="micro" weight="regular" tone="neutral">
-        {t('layers.styles.attribution', { attribution: source.attribution })}
-      </AppText>
       {source.kind === 'custom' && <RemoveSourceButton source={source} />}
-    </Column>
+    </>
   );
 }

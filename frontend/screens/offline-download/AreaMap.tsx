@@ -12,6 +12,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { MapViewHandle } from '../../services/map-view';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/tokens';
 import { InlineNote, type InlineNoteProps } from '../layers/InlineNote';
@@ -30,6 +31,7 @@ export function AreaMap({ area, camera, selection, limits, isMeasured, sourceId,
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const mapRef = useRef<MapViewHandle>(null);
   const { widthM, heightM } = measureBox(area.bbox);
   const width = formatDistance(widthM);
@@ -72,7 +74,7 @@ export function AreaMap({ area, camera, selection, limits, isMeasured, sourceId,
             {note ? (
               <InlineNote {...note} />
             ) : (
-              <AppText variant="small" weight="semibold" align="center">
+              <AppText variant={isNarrow ? 'caption' : 'small'} weight="semibold" align="center">
                 {t('offlinePacks.download.instruction')}
               </AppText>
             )}

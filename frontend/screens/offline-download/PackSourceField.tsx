@@ -36,7 +36,7 @@ export function PackSourceField({ plan, packSources, setSourceId }: PackPlanStat
   return (
     <>
       <Touchable aria-label={`${title}: ${plan.source.name}`} onPress={() => setIsOpen(true)} style={styles.field}>
-        <Column isFlexible>
+        <Column isFlexible gap="xs">
           <AppText variant="caption" tone="neutral">
             {title}
           </AppText>
