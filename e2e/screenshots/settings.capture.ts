@@ -10,6 +10,12 @@ test('settings', async ({ phone }) => {
   await captureState(phone, 'settings-theme');
 });
 
+test('about', async ({ phone }) => {
+  await openTab(phone, 'Settings');
+  await tapButton(phone, /^About/);
+  await captureState(phone, 'about');
+});
+
 test('startup error', async ({ page, phone, panel }) => {
   await panel.selectOption('Storage', 'Damaged database');
   await restartApp(page);
