@@ -14,6 +14,7 @@ const serverOptions = { cwd: import.meta.dirname, reuseExistingServer: !process.
 
 export default defineConfig({
   testDir: 'e2e',
+  tsconfig: `${import.meta.dirname}/e2e/tsconfig.json`,
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,

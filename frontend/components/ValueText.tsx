@@ -1,10 +1,17 @@
+import { StyleSheet, View } from 'react-native';
 import type { Measurement } from '../i18n/formatter';
 import type { Tone } from '../styles/theme';
 import { AppText } from './AppText';
 
-const UNIT_FONT_SIZES = { hero: 22, display: 14, title: 12, heading: 12, label: 12 } as const;
+const UNIT_VARIANTS = {
+  hero: 'title',
+  display: 'small',
+  title: 'caption',
+  heading: 'caption',
+  label: 'caption',
+} as const;
 
-export type ValueSize = keyof typeof UNIT_FONT_SIZES;
+export type ValueSize = keyof typeof UNIT_VARIANTS;
 
 interface ValueTextProps {
   measurement: Measurement;
@@ -14,15 +21,21 @@ interface ValueTextProps {
 
 /** A bold value followed by its smaller, secondary unit. */
 export function ValueText({ measurement, size = 'title', tone }: ValueTextProps) {
-  const unitStyle = { fontSize: UNIT_FONT_SIZES[size], letterSpacing: 0 };
   return (
-    <AppText variant={size} weight="bold" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-      {measurement.value}
+    <View style={styles.line}>
+      <AppText variant={size} weight="bold" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        {measurement.value}
+      </AppText>
       {measurement.unit ? (
-        <AppText variant={size} weight="medium" tone="neutral" style={unitStyle}>
-          {` ${measurement.unit}`}
+        <AppText variant={UNIT_VARIANTS[size]} weight="medium" tone="neutral">
+          {`\u00A0${measurement.unit}`}
         </AppText>
       ) : null}
-    </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', maxWidth: '100%' },
+  value: { flexShrink: 1 },
+});

@@ -61,7 +61,6 @@ export async function createRuntime(services: Services) {
     routes,
     waypoints,
     mapSources,
-    uploads,
     // Running work ends before the data that it uses is deleted.
     wipeOrder: [
       liveShare,

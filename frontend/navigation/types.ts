@@ -22,7 +22,7 @@ export type RootStackParamList = {
   Waypoints: undefined;
   WaypointEdit: { waypointId: string } | { position: LatLon | null; routeId?: string };
   Layers: undefined;
-  OfflineDownload: { sourceId?: string } | undefined;
+  OfflineDownload: undefined;
   CustomMapSource: undefined;
   Terrain: { routeId: string } | { activityId: string } | undefined;
   LiveShare: undefined;
