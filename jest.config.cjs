@@ -12,7 +12,7 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/frontend', '<rootDir>/dev'],
     testMatch: ['**/*.phone.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/jest-setup.cjs'],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
