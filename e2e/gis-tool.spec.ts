@@ -1,10 +1,10 @@
-import { formatDegrees } from '../core/geo/format-degrees';
-import { TRAILHEAD } from '../dev/terrain/sample-trails';
 import { expect, test } from './support/fixtures';
 import { getStatistic, getVisibleText, tapButton } from './support/phone';
 import { getField, openTool, pastePoints, readClipboard, saveWaypointWithGisTool, selectRadio } from './support/tools';
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+const POSITION = { lat: 46.56, lon: 8.34 };
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'], standInState: { gps: { position: POSITION } } });
 
 test('measures 111.2 km at 90° from 0,0 to 0,1', { tag: '@acceptance-8' }, async ({ phone }) => {
   await openTool(phone, 'GIS tool');
@@ -81,14 +81,14 @@ test('says that UTM does not apply to a polar position from the clipboard', asyn
 });
 
 test('takes the current position and a saved waypoint as points', async ({ phone, panel }) => {
-  await saveWaypointWithGisTool(phone, 'Spring', { lat: TRAILHEAD.lat + 0.01, lon: TRAILHEAD.lon });
+  await saveWaypointWithGisTool(phone, 'Spring', { lat: POSITION.lat + 0.01, lon: POSITION.lon });
   await tapButton(phone, /^GIS tool/);
   await tapButton(phone, 'Choose point A');
   await panel.advanceSeconds(1);
   await tapButton(phone, /^Current position/);
   await tapButton(phone, 'Choose point B');
   await tapButton(phone.getByRole('dialog'), /^Spring/);
-  await expect(getField(phone, 'Latitude A')).toHaveValue(formatDegrees(TRAILHEAD.lat));
+  await expect(getField(phone, 'Latitude A')).toHaveValue('46.56');
   await expect(getStatistic(phone, 'Distance')).toContainText('1.11 km');
 });
 

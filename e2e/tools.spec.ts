@@ -1,6 +1,4 @@
-import { formatDecimalPosition } from '../core/geo/format-degrees';
 import { computeDestination } from '../core/geo/sphere';
-import { TRAILHEAD } from '../dev/terrain/sample-trails';
 import { expect, test } from './support/fixtures';
 import { walkStraight } from './support/gps';
 import { getButton, getStatistic, getVisibleText, tapButton } from './support/phone';
@@ -9,13 +7,15 @@ import { startRecording } from './support/recording';
 import { pairSensors, POWER_METER_NAME } from './support/sensors';
 import { openTool, readClipboard, saveWaypointWithGisTool, selectRadio } from './support/tools';
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+const POSITION = { lat: 46.56, lon: 8.34 };
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'], standInState: { gps: { position: POSITION } } });
 
 test('copies the current position from the hub', async ({ phone, panel }) => {
   await tapButton(phone, 'Tools');
   await panel.advanceSeconds(1);
   await tapButton(phone, /Decimal degrees$/);
-  await expect.poll(() => readClipboard(phone)).toBe(formatDecimalPosition(TRAILHEAD));
+  await expect.poll(() => readClipboard(phone)).toBe('46.56, 8.34');
 });
 
 test.describe('dashboard', () => {
@@ -38,14 +38,14 @@ test.describe('dashboard', () => {
     await startRecording(phone);
     await openTool(phone, 'Dashboard');
     await tapButton(phone, 'Edit tiles');
-    await tapButton(phone, 'Add 3-second power');
+    await tapButton(phone, 'Add 3 s power');
     await tapButton(phone, 'Back');
     await walkStraight(panel, 0, 2);
     await panel.advanceSeconds(12);
     await expect(getStatistic(phone, 'Time')).toContainText('0:12');
     await expect(getStatistic(phone, 'Speed')).toContainText('7.2 km/h');
-    await expect(getStatistic(phone, '3-second power')).toContainText(/\d+ W/);
-    await expect(getStatistic(phone, 'Heart rate')).toHaveAccessibleName('Heart rate: – bpm, No sensor');
+    await expect(getStatistic(phone, '3 s power')).toContainText(/\d+ W/);
+    await expect(getStatistic(phone, 'Heart rate')).toHaveAccessibleName('Heart rate: –, No sensor');
   });
 });
 
@@ -72,7 +72,7 @@ test.describe('compass', () => {
 
   test('points to a chosen waypoint', async ({ phone, panel }) => {
     await panel.setNumber('Magnetic heading', 56);
-    await saveWaypointWithGisTool(phone, 'Raven Pike', computeDestination(TRAILHEAD, 90, 1700));
+    await saveWaypointWithGisTool(phone, 'Raven Pike', computeDestination(POSITION, 90, 1700));
     await tapButton(phone, /^Compass/);
     await panel.advanceSeconds(1);
     await tapButton(phone, /^Point to a waypoint/);

@@ -1,5 +1,4 @@
 import { computeDestination } from '../../core/geo/sphere';
-import { TRAILHEAD } from '../../dev/terrain/sample-trails';
 import { expect, test } from '../support/fixtures';
 import { walkSampleTrail } from '../support/gps';
 import { getButton, openTab, tapButton } from '../support/phone';
@@ -9,9 +8,12 @@ import { closeTool, getField, openTool, pastePoints, saveWaypointWithGisTool, se
 import { captureState } from './capture-state';
 
 const LONG_NAME = 'Upper Heron Tarn bivouac shelter below the Raven Pike saddle';
+const POSITION = { lat: 46.56, lon: 8.34 };
+
+test.use({ standInState: { gps: { position: POSITION } } });
 
 test('hub and instruments', async ({ phone, panel }) => {
-  await saveWaypointWithGisTool(phone, LONG_NAME, computeDestination(TRAILHEAD, 338, 1700));
+  await saveWaypointWithGisTool(phone, LONG_NAME, computeDestination(POSITION, 338, 1700));
   await expect(phone.getByText('Waypoint saved')).toBeHidden();
   await panel.advanceSeconds(2);
   await expect(getButton(phone, / UTM$/)).toBeVisible();
@@ -75,9 +77,11 @@ test('dashboard', async ({ phone, panel }) => {
   await tapButton(phone, 'Edit tiles');
   await captureState(phone, 'dashboard-edit', { isDense: true });
   for (const label of ['Ascent', 'Sunset']) await tapButton(phone, `Remove ${label}`);
-  for (const label of ['Cadence', '3-second power', 'Vertical speed', 'Coordinates', 'Heading', 'Distance left']) {
+  for (const label of ['Cadence', '3 s power', 'Vertical speed', 'Coordinates', 'Heading', 'Distance left']) {
     await tapButton(phone, `Add ${label}`);
   }
+  await tapButton(phone, 'Back');
+  await expect(getButton(phone, 'Edit tiles')).toBeVisible();
   await closeTool(phone);
   await pairSensors(phone, STRAP_NAME, BIKE_SENSOR_NAME, POWER_METER_NAME);
   await startRecording(phone);

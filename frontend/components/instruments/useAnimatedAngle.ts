@@ -1,5 +1,5 @@
 import { unwrapAngleDeg } from '@tarnway/core/geo/angle';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { OrientationState } from '../../features/orientation/orientation-state';
@@ -13,12 +13,17 @@ const TIMING = { duration: 200, easing: Easing.linear };
  */
 export function useAnimatedAngle(selectAngleDeg: (state: OrientationState) => number | null): SharedValue<number> {
   const { store } = useRuntime().orientation;
-  const angleDeg = useSharedValue(selectAngleDeg(store.getState()) ?? 0);
+  const initialDeg = selectAngleDeg(store.getState()) ?? 0;
+  const angleDeg = useSharedValue(initialDeg);
+  // Reading a shared value would block on the UI thread.
+  const targetDegRef = useRef(initialDeg);
 
   useEffect(() => {
     function animateAngle(state: OrientationState) {
-      const targetDeg = selectAngleDeg(state);
-      if (targetDeg !== null) angleDeg.set(withTiming(unwrapAngleDeg(targetDeg, angleDeg.get()), TIMING));
+      const sampleDeg = selectAngleDeg(state);
+      if (sampleDeg === null) return;
+      targetDegRef.current = unwrapAngleDeg(sampleDeg, targetDegRef.current);
+      angleDeg.set(withTiming(targetDegRef.current, TIMING));
     }
 
     animateAngle(store.getState());

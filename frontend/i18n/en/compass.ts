@@ -7,9 +7,11 @@ export const compass = {
   declinationEast: 'Declination {{degrees}}° east',
   declinationWest: 'Declination {{degrees}}° west',
   declinationUnknown: 'Magnetic north until your position is known',
+  awaitingField: 'Wave the phone in a figure eight to start the compass',
+  awaitingCourse: 'No direction of travel yet',
   calibration: {
     title: 'The compass may be wrong',
-    message: 'Move away from metal and magnets, then wave the phone in a figure of eight.',
+    message: 'Move away from metal and magnets, then wave the phone in a figure eight.',
   },
   noSensor: {
     title: 'This phone has no compass',

@@ -4,7 +4,7 @@ export const dashboard = {
   statuses: { recording: 'Recording', paused: 'Paused' },
   average: 'Average',
   maximum: 'Max',
-  empty: { title: 'No tiles yet', message: 'Choose the numbers you want to see at a glance.' },
+  empty: { title: 'No tiles yet', message: 'Add the numbers you want to see at a glance, from speed to sunset.' },
   selected: { title: 'On your dashboard', subtitle: 'The first tile is the big one', empty: 'Add a tile from below' },
   groups: {
     position: { title: 'Position', subtitle: 'From GPS and the compass' },

@@ -19,7 +19,7 @@ export const liveValues = {
     hr: 'Heart rate',
     cadence: 'Cadence',
     power: 'Power',
-    power3s: '3-second power',
+    power3s: '3 s power',
     remainingDistance: 'Distance left',
     remainingAscent: 'Ascent left',
     nextWaypoint: 'Next waypoint',

@@ -60,15 +60,21 @@ const DialLabels = memo(function DialLabels({ size, headingDeg }: DialProps) {
   ));
 });
 
-export function CompassDial({ size, headingDeg, targetBearingDeg }: DialProps & { targetBearingDeg: number | null }) {
+interface CompassDialProps extends DialProps {
+  /** False fades the dial, so that its resting needle is not taken for north. */
+  hasHeading: boolean;
+  targetBearingDeg: number | null;
+}
+
+export function CompassDial({ size, headingDeg, hasHeading, targetBearingDeg }: CompassDialProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-headingDeg.get()}deg` }] }));
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={{ width: size, height: size, opacity: hasHeading ? 1 : 0.25 }}>
       <Animated.View testID="compass-dial" style={rotationStyle}>
         <CompassRose size={size} />
-        <DialLabels size={size} headingDeg={headingDeg} />
+        {hasHeading && <DialLabels size={size} headingDeg={headingDeg} />}
         {targetBearingDeg !== null && (
           <DialItem size={size} headingDeg={headingDeg} bearingDeg={targetBearingDeg} distance={(size - ITEM_SIZE) / 2}>
             <View style={styles.target}>

@@ -27,7 +27,9 @@ export function CompassScreen({ route }: RootScreenProps<'Compass'>) {
   const [waypointId, setWaypointId] = useState(route.params?.waypointId ?? null);
   const hasCompass = useStoreValue(orientation.store, (state) => state.hasCompass);
   const needsCalibration = useStoreValue(orientation.store, (state) => state.needsCalibration);
-  const headingDeg = useAnimatedAngle(useHeadingSelector());
+  const selectHeadingDeg = useHeadingSelector();
+  const hasHeading = useStoreValue(orientation.store, (state) => selectHeadingDeg(state) !== null);
+  const headingDeg = useAnimatedAngle(selectHeadingDeg);
   const target = useCompassTarget(waypointId);
   useFocusEffect(orientation.acquireSensors);
   useCurrentFix();
@@ -45,10 +47,15 @@ export function CompassScreen({ route }: RootScreenProps<'Compass'>) {
           message={t('compass.calibration.message')}
         />
       )}
-      <HeadingReadout />
+      <HeadingReadout hasCompass={hasCompass} />
       <InstrumentStage
         renderInstrument={(size) => (
-          <CompassDial size={size} headingDeg={headingDeg} targetBearingDeg={target?.bearingDeg ?? null} />
+          <CompassDial
+            size={size}
+            headingDeg={headingDeg}
+            hasHeading={hasHeading}
+            targetBearingDeg={target?.bearingDeg ?? null}
+          />
         )}
       />
       {(target || !hasCompass) && <LocationOffNotice />}

@@ -8,13 +8,15 @@ import { formatHeading } from '../../i18n/format-bearing';
 import { formatNumber } from '../../i18n/formatter';
 import { useDeclinationDeg, useRoundedHeadingDeg } from './useCompassReading';
 
-export function HeadingReadout() {
+export function HeadingReadout({ hasCompass }: { hasCompass: boolean }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const heading = formatHeading(useRoundedHeadingDeg());
+  const headingDeg = useRoundedHeadingDeg();
+  const heading = formatHeading(headingDeg);
   const declinationDeg = useDeclinationDeg();
 
-  function formatDeclination(): string {
+  function formatCaption(): string {
+    if (headingDeg === null) return t(hasCompass ? 'compass.awaitingField' : 'compass.awaitingCourse');
     if (declinationDeg === null) return t('compass.declinationUnknown');
     const degrees = formatNumber(Math.abs(declinationDeg), 1);
     return t(declinationDeg < 0 ? 'compass.declinationWest' : 'compass.declinationEast', { degrees });
@@ -26,7 +28,7 @@ export function HeadingReadout() {
         <ValueText measurement={heading} size={isNarrow ? 'display' : 'hero'} />
       </View>
       <AppText variant="caption" tone="neutral">
-        {formatDeclination()}
+        {formatCaption()}
       </AppText>
     </Column>
   );

@@ -21,6 +21,14 @@ import { TrendChart } from './TrendChart';
 /** A longer text does not fit half of a narrow screen at the display size. */
 const MAX_NARROW_TEXT_LENGTH = 8;
 
+/** A missing value is shown as a bare dash, with no unit and no chart. */
+function useTileValue(id: LiveValueId) {
+  const value = useLiveValue(id);
+  const isMissing = value.measurement.value === MISSING_VALUE;
+  if (isMissing) return { ...value, isMissing, measurement: createMeasurement(MISSING_VALUE), trend: undefined };
+  return { ...value, isMissing, trend: getLiveValueDefinition(id).trend };
+}
+
 function TileContent({ value, accessory, children }: { value: LiveValue; accessory?: ReactNode; children: ReactNode }) {
   const { label, icon, tone, measurement, detail } = value;
   return (
@@ -71,10 +79,8 @@ function RecordingPill() {
 export function LeadingTile({ id }: { id: LiveValueId }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const value = useLiveValue(id);
-  const { measurement, average, maximum, tone } = value;
-  const { trend } = getLiveValueDefinition(id);
-  const isMissing = measurement.value === MISSING_VALUE;
+  const value = useTileValue(id);
+  const { measurement, average, maximum, tone, trend, isMissing } = value;
   const hasSummary = average !== undefined && maximum !== undefined && !isNarrow && !isMissing;
   return (
     <Card style={styles.tile}>
@@ -92,7 +98,7 @@ export function LeadingTile({ id }: { id: LiveValueId }) {
         </Row>
         {!hasSummary && <Detail text={value.detail} />}
       </TileContent>
-      {trend && !isMissing && <TrendChart trend={trend} tone={tone} height={isNarrow ? 40 : 64} />}
+      {trend && <TrendChart trend={trend} tone={tone} height={isNarrow ? 40 : 56} />}
     </Card>
   );
 }
@@ -100,11 +106,8 @@ export function LeadingTile({ id }: { id: LiveValueId }) {
 export function DashboardTile({ id }: { id: LiveValueId }) {
   const { tones } = useTheme();
   const isNarrow = useIsNarrowScreen();
-  const value = useLiveValue(id);
-  const { measurement, tone } = value;
-  const { trend } = getLiveValueDefinition(id);
-  const isMissing = measurement.value === MISSING_VALUE;
-  const hasChart = trend && !isMissing;
+  const value = useTileValue(id);
+  const { measurement, tone, trend, isMissing } = value;
   const size = isNarrow && measurement.text.length > MAX_NARROW_TEXT_LENGTH ? 'title' : 'display';
   return (
     <Card
@@ -121,15 +124,15 @@ export function DashboardTile({ id }: { id: LiveValueId }) {
         ) : (
           <ValueText measurement={measurement} size={size} />
         )}
-        {!hasChart && <Detail text={value.detail} />}
+        {!trend && <Detail text={value.detail} />}
       </TileContent>
-      {hasChart && <TrendChart trend={trend} tone={tone} height={36} />}
+      {trend && <TrendChart trend={trend} tone={tone} height={30} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.xs },
+  tile: { gap: 0, paddingVertical: spacing.md },
   gridTile: { flexGrow: 1 },
   heading: { gap: 6 },
   flexible: { flex: 1 },
