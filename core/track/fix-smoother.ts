@@ -7,7 +7,7 @@ import { createPositionSmoother } from './position-smoother';
 import type { Fix } from './types';
 
 const RECENT_ELEVATION_TIME_S = 2;
-const MIN_CATCH_UP_M = 1;
+const MIN_CATCH_UP_M = 0.25;
 
 export interface SmoothedFix extends LatLon {
   ele: number | null;

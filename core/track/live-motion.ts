@@ -1,12 +1,13 @@
 import type { SmoothedFix } from './fix-smoother';
 
-const CLIMB_WINDOW_MS = 60_000;
+/** Long enough to use the raw altitude. The smoothed one would overstate the rate while it catches up. */
+const CLIMB_WINDOW_MS = 120_000;
 const MIN_CLIMB_DURATION_S = 15;
 const MIN_GRADIENT_DISTANCE_M = 15;
 
 export interface LiveMotion {
   speedMps: number | null;
-  /** Rise over run in the last minute: 0.1 is a 10% climb. */
+  /** Rise over run in the last 2 minutes: 0.1 is a 10% climb. */
   gradient: number | null;
   verticalSpeedMps: number | null;
 }
@@ -15,13 +16,13 @@ export const UNKNOWN_MOTION: LiveMotion = { speedMps: null, gradient: null, vert
 
 /** Derives the current values for display from the kept fixes of one segment. */
 export function createLiveMotionTracker(): (fix: SmoothedFix) => LiveMotion {
-  const window: { timeMs: number; ele: number; distanceM: number }[] = [];
+  const recentFixes: { timeMs: number; ele: number; distanceM: number }[] = [];
   let hasReportedSpeed = false;
   let previousTimeMs: number | null = null;
   let distanceM = 0;
 
-  return function updateMotion({ raw, ele, speedMps: estimatedSpeedMps }) {
-    const { timeMs } = raw;
+  return function updateMotion({ raw, speedMps: estimatedSpeedMps }) {
+    const { timeMs, ele } = raw;
     // The receiver's speed reacts sooner than the estimate, unless it is stuck at 0.
     hasReportedSpeed ||= Boolean(raw.speedMps);
     const speedMps =
@@ -31,11 +32,11 @@ export function createLiveMotionTracker(): (fix: SmoothedFix) => LiveMotion {
     if (ele === null) return { ...UNKNOWN_MOTION, speedMps };
 
     const end = { timeMs, ele, distanceM };
-    window.push(end);
-    while ((window[1]?.timeMs ?? Infinity) <= timeMs - CLIMB_WINDOW_MS) window.shift();
-    const [start = end] = window;
-    const riseM = ele - start.ele;
+    recentFixes.push(end);
+    while ((recentFixes[1]?.timeMs ?? Infinity) <= timeMs - CLIMB_WINDOW_MS) recentFixes.shift();
+    const [start = end] = recentFixes;
     const runM = distanceM - start.distanceM;
+    const riseM = runM > 0 ? ele - start.ele : 0;
     const durationS = (timeMs - start.timeMs) / 1000;
     return {
       speedMps,

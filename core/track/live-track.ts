@@ -3,8 +3,8 @@ import { computeDistanceM } from '../geo/sphere';
 import type { Coordinate } from '../geo/types';
 import type { SeriesPoint, TrackPoint } from './types';
 
-export const MAX_TAIL_COORDINATE_COUNT = 100;
-export const MAX_HISTORY_COORDINATE_COUNT = 3000;
+const MAX_TAIL_COORDINATE_COUNT = 100;
+const MAX_HISTORY_COORDINATE_COUNT = 3000;
 /** Leaves room, so that the history is simplified rarely. */
 const SIMPLIFIED_HISTORY_COORDINATE_COUNT = 2400;
 const TAIL_TOLERANCE_M = 1;

@@ -4,13 +4,15 @@ import type { LatLon } from '../geo/types';
 import { clampNumber, interpolateLinear } from '../math/number';
 import type { Fix } from './types';
 
-const AVERAGING_TIME_S = 4;
+const AVERAGING_TIME_S = 2.5;
 /** Slower progress cannot be told from the drift of a receiver at rest. */
 const MIN_DETECTABLE_SPEED_MPS = 0.2;
 /** A receiver at rest reports less than this. A lower value proves nothing, because some receivers always report 0. */
 const MIN_TRUSTED_SPEED_MPS = 0.6;
-const NOISE_RADIUS_PER_ACCURACY = 2.8;
-const NOISE_RADIUS_RANGE_M = [12, 30] as const;
+const NOISE_RADIUS_PER_ACCURACY = 3.2;
+const NOISE_RADIUS_RANGE_M = [15, 30] as const;
+/** As a fraction of the noise radius. A short baseline follows the speed through a hairpin. */
+const SPEED_BASELINE_RATIO = 0.25;
 
 export interface Motion {
   /** The average position of the last few seconds. */
@@ -21,14 +23,15 @@ export interface Motion {
   speedMps: number;
 }
 
-/** Estimates the speed from the time that it took to cross the noise radius, or from the reported speed. */
+/** The user is moving if the position has recently crossed the noise radius, or if the receiver reports a speed. */
 export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: number) => Motion {
+  /** The newest entry is first. */
   const history = [{ center: firstFix as LatLon, timeMs: firstFix.timeMs }];
   let center: LatLon = firstFix;
   let reportedSpeedMps = firstFix.speedMps ?? 0;
 
-  function measureSpeedMps(timeMs: number, noiseRadiusM: number): number {
-    const origin = history.find((entry) => computeDistanceM(entry.center, center) > noiseRadiusM);
+  function measureSpeedMps(timeMs: number, baselineM: number): number {
+    const origin = history.find((entry) => computeDistanceM(entry.center, center) > baselineM);
     return origin ? computeDistanceM(origin.center, center) / ((timeMs - origin.timeMs) / 1000) : 0;
   }
 
@@ -37,7 +40,8 @@ export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: numbe
     center = interpolatePosition(center, fix, weight);
     reportedSpeedMps = interpolateLinear(reportedSpeedMps, fix.speedMps ?? 0, weight);
     const noiseRadiusM = clampNumber(NOISE_RADIUS_PER_ACCURACY * fix.accuracyM, ...NOISE_RADIUS_RANGE_M);
-    const measuredSpeedMps = measureSpeedMps(fix.timeMs, noiseRadiusM);
+    const isMoving = measureSpeedMps(fix.timeMs, noiseRadiusM) > 0;
+    const measuredSpeedMps = isMoving ? measureSpeedMps(fix.timeMs, SPEED_BASELINE_RATIO * noiseRadiusM) : 0;
 
     history.unshift({ center, timeMs: fix.timeMs });
     const oldestTimeMs = fix.timeMs - (noiseRadiusM / MIN_DETECTABLE_SPEED_MPS) * 1000;

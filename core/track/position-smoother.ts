@@ -4,9 +4,9 @@ import type { LatLon } from '../geo/types';
 import type { Motion } from './motion-estimator';
 
 /** Fixes farther apart than this are not smoothed, so fast turns keep their length. */
-const LAG_DISTANCE_M = 5;
-/** Each step keeps part of the previous one. Plain exponential smoothing would shorten switchbacks twice as much. */
-const INERTIA_DISTANCE_M = 3;
+const LAG_DISTANCE_M = 7;
+/** Each step keeps part of the previous one, which shortens switchbacks less than exponential smoothing does. */
+const INERTIA_DISTANCE_M = 5;
 /** Limits how fast a held position catches up, so that slow progress does not count as moving time. */
 const CATCH_UP_FACTOR = 1.5;
 

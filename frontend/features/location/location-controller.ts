@@ -68,28 +68,28 @@ export async function createLocationController(context: FeatureContext) {
     store.setState(({ signal }) => ({ ...updateCourse(fix), fix, signal: signal === 'off' ? signal : quality }));
   }
 
-  function refreshAccess(): Promise<void> {
+  function pollAccess(): Promise<void> {
     return permissionFlow.refreshAccess().catch((error: unknown) => console.error('readAccess failed', error));
   }
 
-  await refreshAccess();
+  await pollAccess();
   locationProvider.setFixListener(async (fixes) => {
     await enqueueFixes(fixes);
     await scheduler.runScheduledTasks();
   });
-  scheduler.addTask(async function detectSignalLoss(nowMs) {
-    if (!selectCurrentFix(store.getState()) || Math.abs(nowMs - lastDeliveryAtMs) < SIGNAL_TIMEOUT_MS) return;
-    store.setState({ signal: 'lost', isMoving: false });
+  scheduler.addTask(async function checkLocationSignal(nowMs) {
+    const state = store.getState();
+    const hasTimedOut = selectCurrentFix(state) !== null && Math.abs(nowMs - lastDeliveryAtMs) >= SIGNAL_TIMEOUT_MS;
+    if (hasTimedOut) store.setState({ signal: 'lost', isMoving: false });
     // The location switch in Android's quick settings changes without an app state event.
-    await refreshAccess();
+    if (hasTimedOut || (state.availability === 'servicesOff' && consumers.size > 0)) await pollAccess();
   });
   settings.store.subscribe(() => void syncUpdates());
   deviceStore.subscribe((state, previousState) => {
-    if (state.isForeground && !previousState.isForeground) void refreshAccess();
+    if (state.isForeground && !previousState.isForeground) void pollAccess();
     void syncUpdates();
   });
   store.subscribe((state, previousState) => {
-    if (state.fix !== previousState.fix && state.availability === 'servicesOff') void refreshAccess();
     if (state.availability === previousState.availability || !isStartupComplete) return;
     if (state.availability === 'available') void updateSwitch.restartUpdates();
     void syncUpdates();
@@ -98,7 +98,6 @@ export async function createLocationController(context: FeatureContext) {
   return {
     ...permissionFlow,
     store,
-    refreshAccess,
     /**
      * Keeps GPS on until the returned function is called. `listener` receives every fix in order, including
      * inaccurate ones (see `isAccurateFix`). Its failure affects no other listener. It asks for no permission.

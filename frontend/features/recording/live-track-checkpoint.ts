@@ -4,7 +4,7 @@ import type { Activity } from '../../database/track-repository';
 import type { RecordingContext } from './recording-context';
 
 /** Bounds the number of points that recovery reads. */
-const CHECKPOINT_INTERVAL_POINT_COUNT = 300;
+const CHECKPOINT_INTERVAL_POINT_COUNT = 100;
 
 export type LiveTrackCheckpoint = ReturnType<typeof createLiveTrackCheckpoint>;
 

@@ -21,6 +21,8 @@ export function createSignalMonitor({ store, alerts, services: { clock } }: Reco
     const endMs = Math.min(timeMs, clock.getNowMs());
     if (endMs - lastFixAtMs >= SIGNAL_LOSS_TIMEOUT_MS) {
       store.setState({ gap: { cause: 'signalLoss', startMs: lastFixAtMs, endMs } });
+      // It may have been shown meanwhile. The next `checkSignal` schedules it again.
+      void alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
     }
     lastFixAtMs = endMs;
     await clearSignalLoss();

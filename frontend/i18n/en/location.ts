@@ -20,21 +20,21 @@ export const location = {
     undetermined: {
       title: 'Use your location',
       summary: 'To show you on the map and record',
-      message: 'Tarnway needs your precise location. Your phone asks next.',
+      message: 'Your phone asks next. Choose precise location.',
     },
     denied: {
       title: 'Location access is off',
-      summary: 'Recording and navigation need it',
+      summary: 'Needed to record or navigate',
       message: 'Tarnway can’t record or guide you without it. Allow location in your phone’s settings.',
     },
     approximate: {
       title: 'Precise location is off',
-      summary: 'An approximate position can’t draw a track',
+      summary: 'Needed to draw your track',
       message: 'Tarnway only gets your rough area. Turn on precise location in your phone’s settings.',
     },
     servicesOff: {
       title: 'Location services are off',
-      summary: 'Turn on Location on your phone',
+      summary: 'Needed to find your position',
       message: 'Location is switched off for every app on this phone. Turn it on in your phone’s settings.',
     },
   },
@@ -42,11 +42,11 @@ export const location = {
   benefits: {
     record: { title: 'Record your track', message: 'Also with the screen off and no signal' },
     guide: { title: 'Stay on the route', message: 'Hear an alert when you stray' },
-    private: { title: 'Keep it to yourself', message: 'It stays on this phone unless you share it' },
+    private: { title: 'Keep it to yourself', message: 'Only you decide what is shared' },
   },
   background: {
     title: 'Your track may have gaps',
-    message: 'Background location is off, so your phone may stop Tarnway while the screen is off.',
+    message: 'Background location is off, so your phone may stop the recording.',
     allow: 'Allow always',
     batteryHelp: 'Battery help',
   },
@@ -58,7 +58,7 @@ export const location = {
       exempt: { title: '2. Let it run', message: 'Choose “Unrestricted” or “Don’t optimize”' },
       vendor: {
         title: '3. Check sleeping apps',
-        message: 'Samsung, Xiaomi and Huawei phones have a list of their own',
+        message: 'Some phones have a second list',
       },
     },
     action: 'Open battery settings',

@@ -33,11 +33,11 @@ export const recording = {
   gap: {
     interruption: {
       title: 'Recording was interrupted',
-      message: 'Nothing was recorded from {{start}} to {{end}} ({{duration}}). Your track so far is safe.',
+      message: 'Nothing was recorded for {{duration}} after {{start}}. Your track so far is safe.',
     },
     signalLoss: {
       title: 'No GPS for {{duration}}',
-      message: 'Your track has no points from {{start}} to {{end}}.',
+      message: 'No points from {{start}} to {{end}}.',
     },
   },
   signalLost: {

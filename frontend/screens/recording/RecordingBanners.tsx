@@ -28,18 +28,25 @@ function GapBanner({ gap: { cause, startMs, endMs } }: { gap: RecordingGap }) {
   );
 }
 
-function LocationBanner() {
-  const isBackgroundGranted = useStoreValue(useRuntime().location.store, (state) => state.isBackgroundGranted);
+function LocationBanner({ signalLostAtMs }: { signalLostAtMs: number | null }) {
+  const { t } = useTranslation();
   const problem = useLocationProblem();
-  if (!problem) return isBackgroundGranted ? null : <BackgroundWarning />;
-  const { title, message, action } = problem;
-  return <Notice isFloating icon="location" tone="danger" title={title} message={message} actions={[action]} />;
+  if (problem) {
+    const { title, message, action } = problem;
+    return <Notice isFloating icon="location" tone="danger" title={title} message={message} actions={[action]} />;
+  }
+  if (signalLostAtMs === null) return null;
+  const title = t('recording.signalLost.titleSince', { time: formatClockTime(signalLostAtMs) });
+  return <Notice isFloating icon="warning" tone="danger" title={title} message={t('recording.signalLost.message')} />;
 }
 
 export function RecordingBanners() {
   const { t } = useTranslation();
-  const { recording, guidance } = useRuntime();
-  const isGuiding = useStoreValue(guidance.store, (state) => state.status !== 'idle');
+  const { recording, guidance, location } = useRuntime();
+  // Guidance has its own banners for a missing signal or permission.
+  const isGuiding = useStoreValue(guidance.store, (state) => state.status === 'following');
+  const isBackgroundGranted = useStoreValue(location.store, (state) => state.isBackgroundGranted);
+  const problem = useLocationProblem();
   const { status, gap, signalLostAtMs, pauseMonitor, storageFault } = useStoreValue(recording.store, (state) => ({
     status: state.status,
     gap: state.gap,
@@ -67,16 +74,8 @@ export function RecordingBanners() {
           message={t('recording.movingWhilePaused.message')}
         />
       )}
-      {(status !== 'idle' || isGuiding) && <LocationBanner />}
-      {signalLostAtMs !== null && (
-        <Notice
-          isFloating
-          icon="warning"
-          tone="danger"
-          title={t('recording.signalLost.titleSince', { time: formatClockTime(signalLostAtMs) })}
-          message={t('recording.signalLost.message')}
-        />
-      )}
+      {status !== 'idle' && !isGuiding && <LocationBanner signalLostAtMs={signalLostAtMs} />}
+      {status !== 'idle' && !problem && !isBackgroundGranted && <BackgroundWarning />}
       {gap && signalLostAtMs === null && <GapBanner gap={gap} />}
     </>
   );

@@ -13,6 +13,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { BacktrackButton } from '../guidance/BacktrackButton';
 
+const TILE_COUNT = 6;
 const PROFILE_HEIGHT = 60;
 const MIN_PROFILE_SPAN_M = 30;
 
@@ -22,7 +23,7 @@ const SENSOR_TILES: { id: LiveValueId; sensorTypes: SensorType[] }[] = [
   { id: 'power', sensorTypes: ['power'] },
 ];
 /** They complete the row of sensor tiles. */
-const FILLER_TILE_IDS: LiveValueId[] = ['pace', 'gradient', 'descent'];
+const FILLER_TILE_IDS: LiveValueId[] = ['avgPace', 'maxSpeed', 'descent'];
 
 function LeadingDistance() {
   const { label, measurement } = useLiveValue('distance');
@@ -46,7 +47,7 @@ function LiveTiles() {
   const tileIds: LiveValueId[] = ['duration', 'speed', 'elevation', ...sensorTileIds, ...FILLER_TILE_IDS];
   return (
     <Grid>
-      {tileIds.slice(0, 6).map((id) => (
+      {tileIds.slice(0, TILE_COUNT).map((id) => (
         <LiveValueTile key={id} id={id} />
       ))}
     </Grid>
@@ -89,12 +90,14 @@ export function RecordingDetails() {
     <>
       <LeadingDistance />
       <LiveTiles />
-      <Column>
+      <Column gap="xs">
         <Row justify="space-between">
           <AppText variant="caption" tone="neutral">
             {t('recording.elevationProfile.title')}
           </AppText>
-          <BacktrackButton />
+          <Row>
+            <BacktrackButton />
+          </Row>
         </Row>
         <ElevationProfile />
       </Column>
