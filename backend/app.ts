@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { TileOptions } from './follower-page/tile-options';
 import { ApiError, handleError } from './http/errors';
 import { createLogOptions, type LogOptions } from './http/logging';
@@ -35,7 +36,12 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops every field that the response schema does not name.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'no endpoint has this method and path');

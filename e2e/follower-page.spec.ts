@@ -12,7 +12,7 @@ test('waits for the first position, then shows it with the planned end time', as
   await runNextPoll(follower);
   await expect(getCoordinates(follower)).toHaveText(START_TEXT);
   await expect(follower.getByRole('status')).toHaveText('Live');
-  await expect(follower.getByText(/^Link expires at 12:00, in (3 h 59|4 h 0) min$/)).toBeVisible();
+  await expect(follower.getByText(/^Link expires at 12:00, in (3 h 59 min|4 h)$/)).toBeVisible();
 });
 
 test('copies the coordinates', async ({ backend, follower }) => {

@@ -1,6 +1,7 @@
 import type { RouteDetail, RouteType } from '@tarnway/core/api/search';
 import type { Coordinate } from '@tarnway/core/geo/types';
 import { computeRouteLengthM } from '@tarnway/core/route/measure-route';
+import type { RouteLine } from '@tarnway/core/route/types';
 import { MAX_NAME_LENGTH } from '@tarnway/core/text/name';
 import { normalizeName } from '@tarnway/core/text/normalize-text';
 import { addElevation, createElevationTotals } from '@tarnway/core/track/elevation-totals';
@@ -19,8 +20,8 @@ export interface CatalogSource {
   id: string;
   name: string;
   type: RouteType;
-  /** Each is continuous. */
-  lines: Coordinate[][];
+  /** The parts between long gaps. */
+  lines: RouteLine[];
   /** True if the extract lacks some ways of the relation. */
   isClipped: boolean;
   findWaypoints: WaypointFinder;
@@ -30,11 +31,7 @@ export function measureCatalogRoute(route: Omit<RouteDetail, 'lengthM' | 'ascent
   const totals = createElevationTotals();
   for (const [, , ele] of route.geometry) addElevation(totals, ele);
   const ascentM = totals.minEle === null ? null : Math.round(totals.ascentM);
-  return { ...route, lengthM: Math.round(measureLengthM(route.geometry)), ascentM };
-}
-
-function measureLengthM(geometry: Coordinate[]): number {
-  return computeRouteLengthM({ geometry, segmentStartIndexes: [0] });
+  return { ...route, lengthM: Math.round(computeRouteLengthM(route)), ascentM };
 }
 
 function completeCoordinate([lon, lat, fileEle]: Coordinate, elevationModel: ElevationModel): Coordinate {
@@ -50,14 +47,15 @@ function formatPartName(name: string, partIndex: number, partCount: number): str
 
 /** Returns one route for each line of `source` that is at least `MIN_ROUTE_LENGTH_M` long. */
 export function buildCatalogRoutes(source: CatalogSource, elevationModel: ElevationModel): RouteDetail[] {
-  const lines = source.lines.filter((line) => measureLengthM(line) >= MIN_ROUTE_LENGTH_M);
-  return lines.map((line, partIndex) =>
+  const lines = source.lines.filter((line) => computeRouteLengthM(line) >= MIN_ROUTE_LENGTH_M);
+  return lines.map(({ geometry, segmentStartIndexes }, partIndex) =>
     measureCatalogRoute({
       id: `${source.id}-${partIndex + 1}`,
       name: formatPartName(source.name, partIndex, lines.length),
       type: source.type,
-      geometry: line.map((coordinate) => completeCoordinate(coordinate, elevationModel)),
-      waypoints: source.findWaypoints(line),
+      segmentStartIndexes,
+      geometry: geometry.map((coordinate) => completeCoordinate(coordinate, elevationModel)),
+      waypoints: source.findWaypoints(geometry),
     }),
   );
 }

@@ -34,11 +34,12 @@ function removeInvalidCharacters(_key: string, value: unknown): unknown {
 }
 
 export async function insertRoutes(connection: Queryable, sourceId: string, routes: readonly RouteDetail[]) {
-  const routeRows = routes.map(({ lengthM, ascentM, ...route }) => ({
+  const routeRows = routes.map(({ lengthM, ascentM, segmentStartIndexes, ...route }) => ({
     ...route,
     source_id: sourceId,
     length_m: lengthM,
     ascent_m: ascentM,
+    segment_start_indexes: segmentStartIndexes,
     simplified_geometry: buildPreviewGeometry(route.geometry),
   }));
   const sectionRows = routes.flatMap(({ id, type, geometry }) =>

@@ -2,7 +2,7 @@ import type { onRequestHookHandler } from 'fastify';
 
 const BASE_POLICY = "default-src 'none'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 
-const SECURITY_HEADERS = {
+export const SECURITY_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': BASE_POLICY,
   'referrer-policy': 'no-referrer',

@@ -1,4 +1,4 @@
--- A source is one OpenStreetMap relation or one line of a file. Each of its continuous parts is a route.
+-- A source is one OpenStreetMap relation or one line of a file. Each of its parts between long gaps is a route.
 CREATE TABLE routes (
   id text COLLATE "C" PRIMARY KEY,
   source_id text COLLATE "C" NOT NULL,
@@ -8,6 +8,7 @@ CREATE TABLE routes (
   ascent_m integer,
   simplified_geometry json NOT NULL,
   geometry json NOT NULL,
+  segment_start_indexes integer[] NOT NULL,
   waypoints json NOT NULL
 );
 

@@ -18,6 +18,8 @@ const WRITE_POSITION_SQL = `
   SELECT expires_at_ms > $3 AS is_active, set_config('synchronous_commit', 'off', true)
   FROM live_sessions WHERE id = $1 AND token_hash = $2`;
 
+const READ_SESSION_SQL = 'SELECT expires_at_ms, position_time_ms, lat, lon FROM live_sessions WHERE id = $1';
+
 const ERASED_POSITION_SQL = 'lat = NULL, lon = NULL, position_time_ms = NULL';
 
 export function createLiveSessionRepository(database: Queryable): LiveSessionRepository {
@@ -32,7 +34,7 @@ export function createLiveSessionRepository(database: Queryable): LiveSessionRep
     async readSession(id) {
       const [row] = await database.runQuery<SessionRow>({
         name: 'read_session',
-        text: 'SELECT expires_at_ms, position_time_ms, lat, lon FROM live_sessions WHERE id = $1',
+        text: READ_SESSION_SQL,
         values: [id],
       });
       if (!row) return null;

@@ -18,7 +18,7 @@ let database;
 function createRoute(id, distanceM, { lengthM = 2000, type = 'hike', origin = TRAILHEAD } = {}) {
   const midpoint = computeDestination(origin, 90, distanceM);
   const geometry = [0, 180].map((bearingDeg) => toCoordinate(computeDestination(midpoint, bearingDeg, lengthM / 2)));
-  return measureCatalogRoute({ id, name: id, type, geometry, waypoints: [] });
+  return measureCatalogRoute({ id, name: id, type, geometry, segmentStartIndexes: [0], waypoints: [] });
 }
 
 async function storeRoutes(routes) {

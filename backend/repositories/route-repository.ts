@@ -49,7 +49,8 @@ export function createRouteRepository(database: Queryable): RouteRepository {
 
     async readRoute(id) {
       const [route] = await database.runQuery<RouteDetail>({
-        text: `SELECT ${SUMMARY_COLUMNS_SQL}, geometry, waypoints FROM routes WHERE id = $1`,
+        text: `SELECT ${SUMMARY_COLUMNS_SQL}, geometry, segment_start_indexes AS "segmentStartIndexes", waypoints
+               FROM routes WHERE id = $1`,
         values: [id],
       });
       return route ?? null;

@@ -47,7 +47,7 @@ const routeSummarySchema = z.object({
   lengthM: z.number(),
   /** Null if the route has no elevation. */
   ascentM: z.number().nullable(),
-  /** One continuous line. */
+
   geometry: z.array(z.tuple([lonSchema, latSchema, z.number().optional()])).min(2),
 });
 export type RouteSummary = z.infer<typeof routeSummarySchema>;
@@ -59,6 +59,8 @@ export type RouteResult = z.infer<typeof routeResultSchema>;
 export const routesResponseSchema = z.array(routeResultSchema);
 
 export const routeDetailSchema = routeSummarySchema.extend({
+  /** Where each continuous segment of `geometry` starts. The first is 0. */
+  segmentStartIndexes: z.array(z.int().min(0)).min(1),
   waypoints: z.array(latLonSchema.extend({ name: z.string(), kind: z.enum(WAYPOINT_KINDS), note: z.string() })),
 });
 export type RouteDetail = z.infer<typeof routeDetailSchema>;

@@ -35,7 +35,7 @@ export async function createDevBackend({ getNowMs = Date.now, ...options }: Part
     getNowMs: clock.getNowMs,
     log: { level: 'warn' },
     tiles: {
-      urlTemplate: `http://localhost:${TILE_SERVER_PORT}/tiles/opentopomap/{z}/{x}/{y}`,
+      urlTemplate: `http://localhost:${TILE_SERVER_PORT}/tiles/topplus-open/{z}/{x}/{y}`,
       attribution: 'Generated terrain',
       maxZoom: 17,
     },

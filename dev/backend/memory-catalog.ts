@@ -22,8 +22,8 @@ export function createMemoryPlaces(places: readonly CatalogPlace[]): PlaceReposi
   };
 }
 
-function measureDistanceM({ geometry }: RouteDetail, position: LatLon): number {
-  const [nearest] = projectOntoRoute(buildSegmentIndex({ geometry, segmentStartIndexes: [0] }), position);
+function measureDistanceM(route: RouteDetail, position: LatLon): number {
+  const [nearest] = projectOntoRoute(buildSegmentIndex(route), position);
   return Math.round(nearest.offsetM);
 }
 

@@ -13,7 +13,7 @@ const REMOTE_VILLAGE: SamplePlace = {
 };
 
 export const SAMPLE_CATALOG_ROUTES: RouteDetail[] = SAMPLE_TRAILS.map(({ id, name, type, geometry, waypoints }) =>
-  measureCatalogRoute({ id, name, type, geometry, waypoints }),
+  measureCatalogRoute({ id, name, type, geometry, segmentStartIndexes: [0], waypoints }),
 );
 
 export const SAMPLE_CATALOG_PLACES = [...SAMPLE_PLACES, REMOTE_VILLAGE].map(

@@ -35,7 +35,7 @@ it('splits a relation where the extract lacks a way', async () => {
 
 it('leaves out the ways of a variant', async () => {
   const { sources } = await readEntities([createRelation({}, ['', 'main', 'alternative'])]);
-  expect(sources[0].lines.flat().map(([lon]) => lon)).toEqual([9.01, 9.02, 9.03]);
+  expect(sources[0].lines[0].geometry.map(([lon]) => lon)).toEqual([9.01, 9.02, 9.03]);
 });
 
 it('reports a relation without a name', async () => {
@@ -54,7 +54,7 @@ it('lists nearby summits, water and huts in route order', async () => {
     { type: 'way', id: 20, refs: [14], tags: { tourism: 'alpine_hut', name: 'Ridge hut' } },
   ]);
   const [{ findWaypoints, lines }] = sources;
-  const labels = findWaypoints(lines[0]).map(({ kind, name }) => `${kind}: ${name}`);
+  const labels = findWaypoints(lines[0].geometry).map(({ kind, name }) => `${kind}: ${name}`);
   expect(labels).toEqual(['water: Spring', 'poi: Ridge hut', 'summit: Near peak']);
 });
 

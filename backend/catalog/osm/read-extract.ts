@@ -5,6 +5,7 @@ import type { Coordinate } from '@tarnway/core/geo/types';
 import type { WaypointFields } from '@tarnway/core/route/types';
 import type { CatalogPlace } from '../../search/place-terms';
 import type { CatalogSource } from '../catalog-route';
+import { chainLines } from '../chain-lines';
 import type { ProgressLogger, SkippedItem } from '../import-report';
 import { createWaypointFinder } from '../waypoint-finder';
 import type { EntityScanner, OsmRelation, OsmWay } from './entities';
@@ -99,7 +100,15 @@ export async function readExtract(scanEntities: EntityScanner, logProgress: Prog
       nodeIds.map((nodeId) => coordinatesById.get(nodeId)).filter((coordinate) => coordinate !== undefined),
     );
     if (lines.length === 0) skippedItems.push({ label: name, reason: 'all ways are outside the extract' });
-    else sources.push({ id: `osm-${id}`, name, type, lines, isClipped: ways.length < members.length, findWaypoints });
+    else
+      sources.push({
+        id: `osm-${id}`,
+        name,
+        type,
+        lines: chainLines(lines),
+        isClipped: ways.length < members.length,
+        findWaypoints,
+      });
   }
   return { sources, places, skippedItems };
 }

@@ -13,9 +13,11 @@ export async function fetchLatest(sessionId: string): Promise<PollResult> {
   const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(`/live/${sessionId}/latest`, { signal: abortController.signal });
+    // The error page of a proxy is not JSON, so its status never ends the polling.
+    const body = await response.json();
     if (response.status === 404) return { outcome: 'unknown' };
     if (response.status === 410) return { outcome: 'ended' };
-    return response.ok ? { outcome: 'active', latest: await response.json() } : { outcome: 'failed' };
+    return response.ok ? { outcome: 'active', latest: body } : { outcome: 'failed' };
   } catch {
     return { outcome: 'failed' };
   } finally {

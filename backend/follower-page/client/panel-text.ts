@@ -22,7 +22,7 @@ const STATUS_TEXTS: Record<FollowerStatus, PanelText> = {
   stale: {
     badge: 'No update',
     notice:
-      'Having no signal is normal outdoors, often for hours, and doesn’t mean that something is wrong. They may also have paused sharing. This is their last known position.',
+      'This is their last known position. Having no signal is normal outdoors, often for hours. They may also have paused sharing.',
   },
   connectionLost: {
     title: 'Connection lost',
@@ -47,8 +47,10 @@ const STATUS_TEXTS: Record<FollowerStatus, PanelText> = {
 function formatTimeSpan(durationMs: number): string {
   const seconds = Math.max(0, Math.floor(durationMs / 1000));
   const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
   if (minutes === 0) return `${seconds} s`;
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
 
 /** In the follower's time zone, with the weekday unless it is today. */

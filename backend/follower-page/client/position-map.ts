@@ -43,7 +43,8 @@ export function createPositionMap(start: LatLon) {
     if (point.equals(previousPoint)) return;
     marker.setLatLng(point);
     for (const line of trailLines) line.addLatLng(point);
-    if (isFollowing) map.panTo(point);
+    // A resize during an animated pan would leave the marker off center.
+    if (isFollowing) map.panTo(point, { animate: false });
   }
 
   return { moveMarker };

@@ -77,7 +77,7 @@ header {
 
 h1,
 h2 {
-  font-size: 1.375rem;
+  font-size: clamp(1.125rem, 5.7vw, 1.375rem);
   line-height: 1.3;
   letter-spacing: -0.3px;
 }

@@ -48,9 +48,11 @@ export async function createRouteSearchController(context: FeatureContext, { rou
 
   async function downloadRoute(catalogId: string): Promise<string> {
     const path = `/routes/${encodeURIComponent(catalogId)}`;
-    const { name, geometry, waypoints } = await sendRequest({ path }, routeDetailSchema).catch(throwSaveError);
+    const { name, geometry, segmentStartIndexes, waypoints } = await sendRequest({ path }, routeDetailSchema).catch(
+      throwSaveError,
+    );
     const originKey = ORIGIN_KEY_PREFIX + catalogId;
-    return routes.createRoute({ name, source: 'search', originKey, geometry, segmentStartIndexes: [0] }, waypoints);
+    return routes.createRoute({ name, source: 'search', originKey, geometry, segmentStartIndexes }, waypoints);
   }
 
   return {

@@ -9,7 +9,7 @@ export const liveShare = {
     title: 'Let someone follow you',
     subtitle: 'They open a link. No app or account needed.',
     interval: 'Sent every 30 s',
-    intervalDetail: 'Whenever you have signal, with the screen off too',
+    intervalDetail: 'With signal, even when the screen is off',
     privacy: 'Only your latest position',
     privacyDetail: 'It’s erased when sharing ends',
   },
@@ -48,7 +48,7 @@ export const liveShare = {
     searching: 'Sharing: no GPS',
   },
   problems: {
-    offline: { title: 'No signal', message: 'Your latest position is sent as soon as you’re back online.' },
+    offline: { title: 'No signal', message: 'Your latest position is sent once you’re online.' },
     failed: { title: 'Couldn’t send your position', message: 'Tarnway tries again every 30 seconds.' },
     noLocation: {
       title: 'Location is off',

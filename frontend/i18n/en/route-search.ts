@@ -41,7 +41,7 @@ export const routeSearch = {
   problems: {
     needsConnection: {
       title: 'Needs connection',
-      message: 'Go online to search for routes. Your saved routes and offline maps still work.',
+      message: 'Go online to search. Your saved routes and offline maps still work.',
     },
     serverProblem: { title: 'Search isn’t responding', message: 'The server has a problem. Try again in a minute.' },
     unavailable: {

@@ -16,7 +16,7 @@ const HALO_SIZE = 64;
 
 function PositionPicture() {
   const fix = useCurrentFix();
-  const height = useIsNarrowScreen() ? 120 : 176;
+  const height = useIsNarrowScreen() ? 120 : 200;
   if (!fix) {
     return (
       <View style={[styles.picture, { height }]}>

@@ -14,7 +14,9 @@ function BackgroundNotice() {
   const { location, services } = useRuntime();
   const isBackgroundGranted = useStoreValue(location.store, (state) => state.isBackgroundGranted);
   const [allowBackground] = useAsyncAction(async () => {
-    if (!(await location.requestBackgroundPermission())) await services.systemLauncher.openAppSettings();
+    await location.requestBackgroundPermission();
+    // The system may refuse without a prompt.
+    if (!location.store.getState().isBackgroundGranted) await services.systemLauncher.openAppSettings();
   });
   if (isBackgroundGranted) return null;
   return (

@@ -2,9 +2,11 @@ import { DEFAULT_SESSION_DURATION_S, MAX_SESSION_DURATION_S } from '@tarnway/cor
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
+import { Column, Row } from '../../components/Flex';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -20,26 +22,26 @@ import { PositionCard } from './PositionCard';
 
 const DURATIONS_S = [3600, DEFAULT_SESSION_DURATION_S, 8 * 3600, 12 * 3600, MAX_SESSION_DURATION_S];
 
-function DurationCard({ durationS, onSelect }: { durationS: number; onSelect(durationS: number): void }) {
+function DurationPicker({ durationS, onSelect }: { durationS: number; onSelect(durationS: number): void }) {
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const endMs = nowMs + durationS * 1000;
   const endKey = isSameDay(nowMs, endMs) ? 'endsAt' : 'endsTomorrowAt';
   return (
-    <Card>
-      <CardHeading
-        icon="hourglass"
-        tone="action"
-        title={t('liveShare.duration.title')}
-        subtitle={t(`liveShare.duration.${endKey}`, { time: formatClockTime(endMs) })}
-      />
+    <Column gap="sm">
+      <Row justify="space-between" isWrapping>
+        <AppText variant="label">{t('liveShare.duration.title')}</AppText>
+        <AppText variant="small" tone="neutral">
+          {t(`liveShare.duration.${endKey}`, { time: formatClockTime(endMs) })}
+        </AppText>
+      </Row>
       <SegmentedControl
         label={t('liveShare.duration.title')}
         options={DURATIONS_S.map((value) => ({ value, label: formatTimeSpan(value) }))}
         selectedValue={durationS}
         onSelect={onSelect}
       />
-    </Card>
+    </Column>
   );
 }
 
@@ -74,6 +76,9 @@ export function StartView() {
           title={t('liveShare.intro.title')}
           subtitle={t('liveShare.intro.subtitle')}
         />
+        <DurationPicker durationS={durationS} onSelect={setDurationS} />
+      </PositionCard>
+      <Card>
         <InsetList>
           <ListRow icon="radio" title={t('liveShare.intro.interval')} subtitle={t('liveShare.intro.intervalDetail')} />
           <ListRow
@@ -83,8 +88,7 @@ export function StartView() {
             subtitle={t('liveShare.intro.privacyDetail')}
           />
         </InsetList>
-      </PositionCard>
-      <DurationCard durationS={durationS} onSelect={setDurationS} />
+      </Card>
     </Screen>
   );
 }

@@ -5,16 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Flex';
-import { Icon, type IconName } from '../../components/Icon';
 import { StaticMapPreview } from '../../components/map/StaticMapPreview';
-import { ValueText } from '../../components/ValueText';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import type { Measurement } from '../../i18n/formatter';
 import { spacing } from '../../styles/tokens';
+import { RouteFacts } from '../routes/RouteFacts';
 
 export const RESULT_CARD_HEIGHT = 124;
 const MIN_DISPLAYED_DISTANCE_M = 50;
@@ -23,15 +21,6 @@ interface RouteResultCardProps {
   result: RouteResult;
   /** The id in Routes, if the result has been saved. */
   savedRouteId: string | undefined;
-}
-
-function Figure({ icon, label, measurement }: { icon: IconName; label: string; measurement: Measurement }) {
-  return (
-    <Row accessible role="group" aria-label={`${label}: ${measurement.text}`} gap="xs">
-      <Icon name={icon} size={14} tone="neutral" />
-      <ValueText size="label" measurement={measurement} />
-    </Row>
-  );
 }
 
 function SaveButton({ result: { id, name }, savedRouteId }: RouteResultCardProps) {
@@ -73,7 +62,7 @@ function SaveButton({ result: { id, name }, savedRouteId }: RouteResultCardProps
 
 export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatShortLength } = useFormatter();
+  const { formatDistance } = useFormatter();
   const previewWidth = useIsNarrowScreen() ? 92 : 128;
   const { name, geometry, lengthM, ascentM, distanceM } = result;
   const distanceKey = distanceM < MIN_DISPLAYED_DISTANCE_M ? 'passesHere' : 'passesAt';
@@ -84,12 +73,7 @@ export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) 
         <AppText variant="label" numberOfLines={3}>
           {name}
         </AppText>
-        <Row isWrapping style={styles.figures}>
-          <Figure icon="resize" label={t('routeSearch.length')} measurement={formatDistance(lengthM)} />
-          {ascentM !== null && (
-            <Figure icon="trending-up" label={t('routeSearch.ascent')} measurement={formatShortLength(ascentM)} />
-          )}
-        </Row>
+        <RouteFacts lengthM={lengthM} elevation={ascentM === null ? null : { ascentM }} waypointCount={0} />
         <Row style={styles.footer}>
           <AppText variant="caption" tone="neutral" style={styles.distance}>
             {t(`routeSearch.${distanceKey}`, { distance: formatDistance(distanceM).text })}
@@ -104,7 +88,6 @@ export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', minHeight: RESULT_CARD_HEIGHT },
   body: { padding: spacing.md },
-  figures: { columnGap: spacing.md, rowGap: 0 },
   footer: { marginTop: 'auto' },
   distance: { flex: 1 },
 });

@@ -7,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Flex';
-import { Attribution } from '../../components/map/Attribution';
 import { Skeleton } from '../../components/Skeleton';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { classifySearchError } from '../../features/route-search/route-search-controller';
@@ -40,13 +39,18 @@ function ResultList({
   });
   const bounds = computeBoundingBox(results.flatMap(({ geometry }) => geometry));
   const tileLayers = useTileLayers({ center: origin, zoom: TYPICAL_PREVIEW_ZOOM, bounds });
+  const attribution = [...new Set(tileLayers.map((layer) => layer.attribution))].join(' ').trim();
   return (
     <>
       <Row justify="space-between" isWrapping>
         <AppText role="heading" variant="label">
           {t(`routeSearch.resultCount.${type ?? 'all'}`, { count: results.length })}
         </AppText>
-        <Attribution sources={tileLayers} />
+        {attribution ? (
+          <AppText variant="caption" tone="neutral">
+            {t('routeSearch.mapCredit', { attribution })}
+          </AppText>
+        ) : null}
       </Row>
       {results.map((result) => (
         <RouteResultCard key={result.id} result={result} savedRouteId={savedRouteIds?.get(result.id)} />
