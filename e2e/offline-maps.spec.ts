@@ -21,7 +21,7 @@ import { importRoute, pickFile } from './support/routes';
 
 const TILE_SERVER_URL = `http://localhost:${TILE_SERVER_PORT}`;
 
-async function disconnect(page: Page, panel: ControlPanel) {
+async function disableNetwork(page: Page, panel: ControlPanel) {
   await panel.selectOption('Network', 'Airplane mode');
   await page.route(`${TILE_SERVER_URL}/**`, (route) => route.abort());
 }
@@ -53,7 +53,7 @@ test('draws a pack in airplane mode after a restart', { tag: '@acceptance-6' }, 
   await downloadArea(phone, 'Alder valley', 14);
   await expect(getPackRow(phone, 'Alder valley')).toContainText('Zoom 10–14');
 
-  await disconnect(page, panel);
+  await disableNetwork(page, panel);
   await restartApp(page);
   await waitForTiles(phone);
   await dragMap(phone, { x: 150, y: -120 });
@@ -140,7 +140,7 @@ test('renames a pack, outlines it on the map, and leaves the blank grid after de
 }) => {
   await openLayers(phone);
   await downloadArea(phone, 'Alder valley');
-  await disconnect(page, panel);
+  await disableNetwork(page, panel);
 
   await getPackRow(phone, 'Alder valley').click();
   await tapButton(phone, 'Rename');
@@ -195,7 +195,7 @@ test('locks a featured pack on lapse and shows it again on renewal', async ({ pa
   await openLayers(phone);
   await getSourceOption(phone, 'IGN Aerial').click();
   await downloadArea(phone, 'Aerial area');
-  await disconnect(page, panel);
+  await disableNetwork(page, panel);
 
   await panel.clickButton('Lapse subscription');
   await expect(getPackRow(phone, 'Aerial area')).toContainText('Locked');
@@ -243,7 +243,7 @@ test('marks the uncovered part of a route until its corridor is downloaded', asy
 
 test('refuses a vector MBTiles file, and draws an imported raster one offline', async ({ page, phone, panel }) => {
   const tiles = [...iterateTiles(computeBoxRanges([8.31, 46.54, 8.37, 46.58], 14))];
-  await disconnect(page, panel);
+  await disableNetwork(page, panel);
   await openLayers(phone);
 
   await pickFile(phone, 'Import MBTiles file', 'streets.mbtiles', await buildMbtiles(tiles, { format: 'pbf' }));

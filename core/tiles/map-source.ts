@@ -24,15 +24,16 @@ export function getWorldwideMaxZoom({ kind, regions }: MapSource): number {
   return worldwideRegion && kind !== 'custom' ? worldwideRegion.maxZoom : -1;
 }
 
-/** Returns `preferredSource` if it permits packs at `position`, else the first candidate with the most detail there. */
+/** Returns `preferredSource` if it has packs of `requiredZoom` at `position`, else the source with the most detail. */
 export function choosePackSource(
   preferredSource: MapSource,
   candidates: readonly MapSource[],
   position: LatLon,
+  requiredZoom: number,
 ): MapSource {
   const getPackZoom = (source: MapSource) =>
     source.allowsPacks ? Math.min(findMaxZoomAt(source, position) ?? 0, PACK_ZOOM_LIMITS.maxZoom) : 0;
-  if (getPackZoom(preferredSource) > 0) return preferredSource;
+  if (getPackZoom(preferredSource) >= requiredZoom) return preferredSource;
   return candidates.reduce(
     (best, source) => (getPackZoom(source) > getPackZoom(best) ? source : best),
     preferredSource,

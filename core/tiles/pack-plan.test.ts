@@ -81,10 +81,12 @@ describe('findPlanProblem', () => {
 });
 
 it.each([
-  ['openstreetmap', CHAMONIX, 'topplus-open'],
-  ['openstreetmap', YOSEMITE, 'usgs-topo'],
-  ['usgs-topo', CHAMONIX, 'topplus-open'],
-  ['topplus-open', YOSEMITE, 'topplus-open'],
-])('choosePackSource for %s in %j is %s', (preferredId, box, expectedId) => {
-  expect(choosePackSource(getSource(preferredId), TILE_CATALOG.sources, getBoxCenter(box)).id).toBe(expectedId);
+  ['openstreetmap', CHAMONIX, 10, 'topplus-open'],
+  ['openstreetmap', YOSEMITE, 10, 'usgs-topo'],
+  ['usgs-topo', CHAMONIX, 10, 'topplus-open'],
+  ['topplus-open', YOSEMITE, 10, 'topplus-open'],
+  ['topplus-open', YOSEMITE, 14, 'usgs-topo'],
+])('choosePackSource for %s in %j with requiredZoom %i is %s', (preferredId, box, requiredZoom, expectedId) => {
+  const source = choosePackSource(getSource(preferredId), TILE_CATALOG.sources, getBoxCenter(box), requiredZoom);
+  expect(source.id).toBe(expectedId);
 });

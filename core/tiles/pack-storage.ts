@@ -17,8 +17,12 @@ function countSharedTiles(pack: OfflinePack, otherPacks: readonly OfflinePack[])
 
 /** The bytes that the sum of `bytes` counts more than once, because overlapping packs share their files. */
 export function estimateSharedByteCount(packs: readonly OfflinePack[]): number {
-  return packs.reduce((byteCount, pack, index) => {
-    const sharedTileCount = Math.min(pack.storedTileCount, countSharedTiles(pack, packs.slice(0, index)));
+  // Only the files of a finished pack are known from its ranges, so the others are compared with those.
+  const donePacksFirst = [...packs].sort(
+    (first, second) => Number(second.state === 'done') - Number(first.state === 'done'),
+  );
+  return donePacksFirst.reduce((byteCount, pack, index) => {
+    const sharedTileCount = Math.min(pack.storedTileCount, countSharedTiles(pack, donePacksFirst.slice(0, index)));
     return sharedTileCount > 0 ? byteCount + (pack.bytes * sharedTileCount) / pack.storedTileCount : byteCount;
   }, 0);
 }

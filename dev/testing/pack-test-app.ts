@@ -93,3 +93,8 @@ export function getOriginLayers({ runtime }: TestApp) {
   const center = getTileCenter(0, 0);
   return runtime.offlinePacks.getTileLayers({ center, bounds: [center.lon, center.lat, center.lon, center.lat] });
 }
+
+export async function setEntitlement({ standIns, runtime }: TestApp, isActive: boolean) {
+  standIns.billing.reportEntitlement(isActive);
+  await waitUntil(() => runtime.settings.store.getState().subscriptionActive === isActive);
+}

@@ -67,8 +67,8 @@ test('packs', async ({ page, phone, panel }) => {
   await startAreaDownload(phone, LONG_NAME, 15);
   await expect(getPackRow(phone, LONG_NAME)).toContainText('Not finished');
   await panel.selectOption('Network', 'Hanging');
-  await startAreaDownload(phone, 'Grey Crag', 14);
-  await scrollToTop(phone.getByText(/^© BKG.*CyclOSM/));
+  await startAreaDownload(phone, 'Grey Crag', 15);
+  await scrollToTop(phone.getByText(/BKG.*CyclOSM/));
   await captureState(phone, 'layers-packs', { isDense: true });
   await panel.selectOption('Network', 'Airplane mode');
   await captureState(phone, 'layers-offline');
@@ -80,6 +80,11 @@ test('packs', async ({ page, phone, panel }) => {
   await tapButton(phone, 'Keep');
   await getPackRow(phone, 'Heron Tarn').click();
   await captureState(phone, 'pack-locked');
+
+  await tapButton(phone, 'Close');
+  await getPackRow(phone, 'Alder valley').click();
+  await tapButton(phone, 'Show on map');
+  await captureState(phone, 'map-pack-outline');
 });
 
 test('route coverage', async ({ phone }) => {

@@ -76,7 +76,8 @@ export function startDownloadQueue(context: FeatureContext, dependencies: Downlo
 
   function announceResult(packId: string): void {
     const pack = packList.findPack(packId);
-    if (!pack) return;
+    // A new toast would end the Undo that the current one offers.
+    if (!pack || toasts.store.getState().toast?.action) return;
     const { name, state } = pack;
     if (state === 'done') toasts.showToast({ message: t('offlinePacks.toasts.done', { name }) });
     if (state === 'failed') toasts.showToast({ message: t('offlinePacks.toasts.failed', { name }), kind: 'error' });

@@ -1,21 +1,15 @@
-import { toCoordinate } from '@tarnway/core/geo/coordinate';
 import { estimateSharedByteCount } from '@tarnway/core/tiles/pack-storage';
-import { countTiles, getTileAt, iterateTiles } from '@tarnway/core/tiles/tile-range';
+import { iterateTiles } from '@tarnway/core/tiles/tile-range';
 import {
   downloadTestPack,
-  getOriginLayers,
   getPack,
-  getTileCenter,
   listTilePaths,
-  ORIGIN_TILE,
   queueTestPack,
   sendTile,
   startPackTestApp,
   waitForPackResult,
   waitUntil,
 } from '../../../dev/testing/pack-test-app';
-import type { TestApp } from '../../../dev/testing/test-app';
-import { createTestTileImage } from '../../../dev/testing/test-tile-image';
 import { describe, expect, it, vi } from 'vitest';
 import { DOWNLOAD_CONCURRENCY } from './download-pack';
 import { getTilePath } from './pack-tile-source';
@@ -28,11 +22,6 @@ async function startStalledDownload() {
   await waitUntil(() => server.requestedPaths.length >= 30 + DOWNLOAD_CONCURRENCY);
   Object.assign(server, { handleTile: sendTile, requestedPaths: [] });
   return { app, server, packId, offlinePacks: app.runtime.offlinePacks };
-}
-
-async function setEntitlement({ standIns, runtime }: TestApp, isActive: boolean) {
-  standIns.billing.reportEntitlement(isActive);
-  await waitUntil(() => runtime.settings.store.getState().subscriptionActive === isActive);
 }
 
 describe('an interrupted download requests only the missing tiles', () => {
@@ -62,6 +51,21 @@ describe('an interrupted download requests only the missing tiles', () => {
     await waitUntil(() => getPack(app, packId).state === 'queued');
 
     app.standIns.connectivityMonitor.store.setState({ mode: 'online' });
+
+    expect(await waitForPackResult(app, packId)).toMatchObject({ state: 'done' });
+    expect(server.requestedPaths).toHaveLength(70);
+  });
+
+  it('when the app returns from the background, where its connections were closed', async () => {
+    const { app, server } = await startPackTestApp();
+    server.handleTile = (response, tile, index) => (index < 30 ? sendTile(response, tile) : response.destroy());
+    const packId = await queueTestPack(app);
+    app.standIns.appLifecycle.store.setState({ isForeground: false });
+    await waitUntil(() => server.requestedPaths.length >= 30 + DOWNLOAD_CONCURRENCY);
+    await app.standIns.clock.advanceSeconds(600);
+    Object.assign(server, { handleTile: sendTile, requestedPaths: [] });
+
+    app.standIns.appLifecycle.store.setState({ isForeground: true });
 
     expect(await waitForPackResult(app, packId)).toMatchObject({ state: 'done' });
     expect(server.requestedPaths).toHaveLength(70);
@@ -172,97 +176,5 @@ describe('deletion', () => {
 
     expect(listTilePaths(app)).toEqual([]);
     expect((await app.restartProcess()).runtime.offlinePacks.store.getState().packs).toEqual([]);
-  });
-});
-
-describe('a featured pack', () => {
-  async function downloadFeaturedPack() {
-    const { app } = await startPackTestApp();
-    await setEntitlement(app, true);
-    await app.runtime.mapSources.selectSource('ign-france');
-    return { app, pack: await downloadTestPack(app, { sideTileCount: 2, sourceId: 'ign-france' }) };
-  }
-
-  it('supplies elevation tiles while offline', async () => {
-    const { app, pack } = await downloadFeaturedPack();
-    app.standIns.connectivityMonitor.store.setState({ mode: 'offline' });
-    const tile = getTileAt(getTileCenter(0, 0), 12);
-
-    expect(await app.runtime.offlinePacks.elevationSource.getTile(tile.z, tile.x, tile.y)).toEqual(
-      createTestTileImage(tile),
-    );
-    expect(pack.tileCount).toBe(4 + countTiles(pack.elevationRanges));
-  });
-
-  it('stays on disk after a lapse, while the map falls back to the default source', async () => {
-    const { app, pack } = await downloadFeaturedPack();
-
-    await setEntitlement(app, false);
-
-    expect(getOriginLayers(app)).toMatchObject([{ kind: 'online', sourceId: 'topplus-open' }]);
-    expect(listTilePaths(app)).toHaveLength(pack.tileCount);
-  });
-
-  it('is drawn again after a lapse, a restart and a renewal', async () => {
-    const { app } = await downloadFeaturedPack();
-    await setEntitlement(app, false);
-    const restartedApp = await app.restartProcess();
-
-    await setEntitlement(restartedApp, true);
-
-    const [packLayer, onlineLayer] = getOriginLayers(restartedApp);
-    expect(await packLayer!.source.getTile(ORIGIN_TILE.z, ORIGIN_TILE.x, ORIGIN_TILE.y)).toEqual(
-      createTestTileImage(ORIGIN_TILE),
-    );
-    expect(onlineLayer!.sourceId).toBe('ign-france');
-  });
-});
-
-describe('route coverage', () => {
-  /** The route crosses the 10 columns that start at `ORIGIN_TILE`. */
-  async function readCoveredFraction({ runtime }: TestApp) {
-    const geometry = [getTileCenter(-0.49, 1), getTileCenter(9.49, 1)].map(toCoordinate);
-    const routeId = await runtime.routes.createRoute({
-      name: 'Traverse',
-      source: 'import',
-      geometry,
-      segmentStartIndexes: [0],
-    });
-    return (await runtime.offlinePacks.readRouteCoverage(routeId))?.fraction ?? 0;
-  }
-
-  it('adds up adjacent packs', async () => {
-    const { app } = await startPackTestApp();
-    await downloadTestPack(app, { sideTileCount: 5 });
-    expect(await readCoveredFraction(app)).toBeCloseTo(0.5, 1);
-
-    await downloadTestPack(app, { sideTileCount: 5, columnOffset: 5 });
-    expect(await readCoveredFraction(app)).toBe(1);
-  });
-
-  it('counts only the stored tiles of an unfinished pack', async () => {
-    const { app, server } = await startPackTestApp();
-    server.handleTile = (response, tile) =>
-      tile.x < ORIGIN_TILE.x + 3 ? sendTile(response, tile) : response.writeHead(403).end();
-    await downloadTestPack(app);
-
-    expect(await readCoveredFraction(app)).toBeCloseTo(0.3, 1);
-  });
-
-  it('ignores tiles below zoom 14', async () => {
-    const { app } = await startPackTestApp();
-    await downloadTestPack(app, { minZoom: 10, maxZoom: 13 });
-
-    expect(await readCoveredFraction(app)).toBe(0);
-  });
-
-  it('ignores a locked pack', async () => {
-    const { app } = await startPackTestApp();
-    await setEntitlement(app, true);
-    await downloadTestPack(app, { sourceId: 'ign-france' });
-    expect(await readCoveredFraction(app)).toBe(1);
-
-    await setEntitlement(app, false);
-    expect(await readCoveredFraction(app)).toBe(0);
   });
 });

@@ -92,7 +92,7 @@ export const offlinePacks = {
     start: 'Start download',
     notes: {
       viewOnly: '{{selected}} is for viewing only, so this download uses {{source}}.',
-      outsideCoverage: '{{selected}} doesn’t cover this area, so this download uses {{source}}.',
+      unavailable: '{{selected}} has no detailed map here, so this download uses {{source}}.',
       partialCoverage: '{{source}} covers only part of this area.',
       limitedDetail: '{{source}} only goes up to zoom {{zoom}} here.',
       partlyLimitedDetail: '{{source}} only goes up to zoom {{zoom}} in part of this area.',

@@ -6,7 +6,7 @@ export function SourceCredits({ sources }: { sources: readonly MapSource[] }) {
   const credits = new Set(sources.flatMap((source) => source.attribution.split(', ')));
   return (
     <AppText variant="micro" weight="regular" tone="neutral">
-      {[...credits].join(' · ')}
+      {[...credits].join(' · ').replace(/© /g, '©\u00a0')}
     </AppText>
   );
 }

@@ -16,7 +16,7 @@ import { useAvailableByteCount } from '../offline-packs/useAvailableByteCount';
 function describeLimitations(plan: PackPlan, preferredSource: MapSource, isOnline: boolean): InlineNoteProps | null {
   const { source, coverage, detailLimitZoom, maxZoom } = plan;
   const keys = [
-    source.id !== preferredSource.id && (preferredSource.allowsPacks ? 'outsideCoverage' : 'viewOnly'),
+    source.id !== preferredSource.id && (preferredSource.allowsPacks ? 'unavailable' : 'viewOnly'),
     coverage === 'partial' && 'partialCoverage',
     detailLimitZoom !== null && (detailLimitZoom === maxZoom ? 'limitedDetail' : 'partlyLimitedDetail'),
     !isOnline && 'offline',
@@ -28,8 +28,8 @@ function describeLimitations(plan: PackPlan, preferredSource: MapSource, isOnlin
 
 export type PackPlanState = ReturnType<typeof usePackPlan>;
 
-/** Holds the source and the zoom range of a new pack, and plans its download for `area`. */
-export function usePackPlan(area: PackArea) {
+/** Holds the source and the zooms of a new pack, and plans it. The initial source reaches `requiredZoom` if any does. */
+export function usePackPlan(area: PackArea, requiredZoom = PACK_ZOOM_LIMITS.minZoom) {
   const { elevation } = useRuntime().services.tileCatalog;
   const { packSources, selectedSource } = useMapSources();
   const availableByteCount = useAvailableByteCount();
@@ -38,7 +38,7 @@ export function usePackPlan(area: PackArea) {
   const [sourceId, setSourceId] = useState<string | null>(null);
 
   const chosenSource = packSources.find((candidate) => candidate.id === sourceId);
-  const source = chosenSource ?? choosePackSource(selectedSource, packSources, getBoxCenter(area.bbox));
+  const source = chosenSource ?? choosePackSource(selectedSource, packSources, getBoxCenter(area.bbox), requiredZoom);
   const { minZoom, maxZoom } = zoomRange;
   const plan = useMemo(
     () => planPack(area, { minZoom, maxZoom }, source, elevation),

@@ -30,7 +30,7 @@ export function CorridorSheet({ route, onClose }: { route: Route; onClose(): voi
   const { longUnitM } = UNIT_SYSTEMS[units];
   const [radiusM, setRadiusM] = useState<number>(longUnitM);
   const area = useMemo(() => createCorridorArea(splitIntoSegments(route), radiusM), [route, radiusM]);
-  const planState = usePackPlan(area);
+  const planState = usePackPlan(area, MIN_NAVIGATION_ZOOM);
   const { plan, problem, note, zoomRange, setZoomRange } = planState;
   const radiusOptions = RADIUS_OPTIONS.map((radius) => ({
     value: radius * longUnitM,

@@ -96,6 +96,7 @@ export function PackRow({ pack }: { pack: OfflinePack }) {
         {!isDone && !isLocked && <PauseResumeButton pack={pack} />}
         {!isDone && (
           <RoundButton
+            size="small"
             variant="plain"
             icon="close"
             label={t('offlinePacks.actions.cancel', { name: pack.name })}

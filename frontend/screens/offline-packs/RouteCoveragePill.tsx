@@ -10,6 +10,11 @@ export function RouteCoveragePill({ routeId }: { routeId: string }) {
   if (fraction === null) return null;
   const { level, icon, tone } = getCoverageLevel(fraction);
   return (
-    <Pill icon={icon} tone={tone} label={t(`offlinePacks.coverage.pill.${level}`, { percent: toPercent(fraction) })} />
+    <Pill
+      variant="floating"
+      icon={icon}
+      tone={tone}
+      label={t(`offlinePacks.coverage.pill.${level}`, { percent: toPercent(fraction) })}
+    />
   );
 }
