@@ -28,6 +28,8 @@ export interface MapCanvasProps extends Pick<MapViewProps, 'ref' | 'onUserPan' |
   isInteractive?: boolean;
   /** Shades the status bar, and extends the map under the rounded corners of a `MapPanel` below it. */
   isFullScreen?: boolean;
+  /** The height that controls cover at the top of a full-screen map. The camera centers on the area below them. */
+  topInset?: number;
   /** Draws the user's position, with heading and accuracy. */
   hasPosition?: boolean;
   hasScaleBar?: boolean;
@@ -57,6 +59,7 @@ export function MapCanvas({
   sourceId,
   isInteractive = true,
   isFullScreen,
+  topInset = 0,
   hasPosition,
   hasScaleBar,
   onViewportChange,
@@ -64,10 +67,16 @@ export function MapCanvas({
 }: MapCanvasProps & { size: MapSize }) {
   const { services, mapViewport } = useRuntime();
   const mapRef = useRef<MapViewHandle>(null);
-  const fittedCamera = fitBounds && fitCamera(fitBounds, size, FIT_PADDING_RATIO * Math.min(size.width, size.height));
+  const { width, height } = size;
+  const freeHeight = height - topInset;
+  const fittedCamera =
+    fitBounds && fitCamera(fitBounds, { width, height: freeHeight }, FIT_PADDING_RATIO * Math.min(width, freeHeight));
   const [firstCamera] = useState(fittedCamera ?? initialCamera ?? mapViewport.store.getState().camera);
   const [camera, setCamera] = useState(firstCamera);
-  const viewport = useMemo(() => ({ ...camera, bounds: computeCameraBounds(camera, size) }), [camera, size]);
+  const viewport = useMemo(
+    () => ({ ...camera, bounds: computeCameraBounds(camera, { width, height: height + topInset }) }),
+    [camera, width, height, topInset],
+  );
   const tileLayers = useTileLayers(viewport, sourceId);
 
   useImperativeHandle(ref, () => ({ moveCamera: (move) => mapRef.current?.moveCamera(move) }), []);
@@ -79,9 +88,9 @@ export function MapCanvas({
   const applyFittedCamera = useEffectEvent(() => fittedCamera && mapRef.current?.moveCamera(fittedCamera));
   useEffect(() => void applyFittedCamera(), [fittedCameraKey]);
 
-  // The map overflows equally at the top and the bottom, so that its center stays the center of `size`.
+  // The map overflows `size`, so that its own center is the center of the area below `topInset`.
   const overflow = isFullScreen ? radius.sheet : 0;
-  const canvasSize = { width: size.width, height: size.height + 2 * overflow };
+  const canvasSize = { width, height: height + topInset + 2 * overflow };
   const MapView = hasPosition ? MapViewWithPosition : services.MapView;
   const { isMapAvailable } = services.configuration;
   return (

@@ -21,7 +21,7 @@ export function MapScreen() {
   const minHeight = useSafeAreaInsets().top + MIN_MAP_HEIGHTS[isExpanded ? 'expanded' : 'collapsed'];
   const Panel = isGuiding ? GuidancePanel : RecordingPanel;
   return (
-    <Column isFlexible>
+    <Column isFlexible style={{ overflow: 'hidden' }}>
       <View style={{ flex: 1, minHeight }}>
         <HomeMap>
           <MapControls isPanelExpanded={isExpanded} />
