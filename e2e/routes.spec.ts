@@ -71,7 +71,7 @@ test.describe('a saved route', () => {
     await tapButton(phone, 'Follow');
     await tapButton(phone.getByRole('dialog', { name: 'This route has no offline map' }), 'Follow anyway');
     await expect(phone.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
-    await expect(getVisibleText(phone, /3\.3 km/).first()).toBeVisible();
+    await expect(getStatistic(phone, 'Remaining')).toContainText('3.3 km');
   });
 });
 

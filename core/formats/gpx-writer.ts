@@ -1,12 +1,12 @@
 import { escapeUTF8 } from 'entities/escape';
 import type { RouteLine, WaypointFields, WaypointKind } from '../route/types';
 import type { ActivityType } from '../track/types';
+import { createTrackPointFormatter, formatElevation, formatPosition, SEGMENT_BREAK } from './gpx-points';
 import type { FilePoint } from './types';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 const ROUTE_CHUNK_POINT_COUNT = 5000;
-const MS_PER_MINUTE = 60_000;
 
 const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Tarnway" xmlns="http://www.topografix.com/GPX/1/1" \
@@ -16,11 +16,7 @@ xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" \
 xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">
 `;
 const DOCUMENT_END = '</gpx>\n';
-const SEGMENT_BREAK = '</trkseg>\n<trkseg>\n';
 const TRACK_END = '</trkseg>\n</trk>\n';
-
-/** Strava reads power from an element named `power`. The GPX schema requires a foreign namespace for it. */
-const STRAVA_POWER_START_TAG = '<power xmlns="urn:tarnway:gpx">';
 
 const TRACK_TYPES: Record<ActivityType, string> = { hike: 'hiking', run: 'running', bike: 'cycling', other: 'other' };
 const GARMIN_SYMBOLS: Record<WaypointKind, string> = {
@@ -37,63 +33,12 @@ function formatTextElement(tagName: string, text: string): string {
   return text && `<${tagName}>${escapeUTF8(text.replace(NON_XML_CHARACTER_PATTERN, ''))}</${tagName}>`;
 }
 
-/** Rounds to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
-function formatPosition(lat: number, lon: number): string {
-  return `lat="${lat.toFixed(7)}" lon="${(lon > 179.9999999 ? -180 : lon).toFixed(7)}"`;
-}
-
-function formatElevation(ele: number | null | undefined): string {
-  return typeof ele === 'number' ? `<ele>${Math.round(ele * 100) / 100}</ele>` : '';
-}
-
 function formatWaypoint({ lat, lon, name, note, kind }: WaypointFields): string {
   const text = formatTextElement('name', name) + formatTextElement('desc', note);
   return `<wpt ${formatPosition(lat, lon)}>${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
 }
 
-/** Concatenation dominates the cost of a point, and most values repeat along a track. */
-function memoizeFormat(formatValue: (value: number) => string): (value: number) => string {
-  const texts = new Map<number, string>();
-  return (value) => {
-    let text = texts.get(value);
-    if (text === undefined) {
-      text = formatValue(value);
-      texts.set(value, text);
-    }
-    return text;
-  };
-}
-
-function createSensorFormatter(): (point: FilePoint) => string {
-  const formatHr = memoizeFormat((hr) => `<gpxtpx:hr>${Math.round(hr)}</gpxtpx:hr>`);
-  const formatCadence = memoizeFormat((cadence) => `<gpxtpx:cad>${Math.round(cadence)}</gpxtpx:cad>`);
-  const formatPower = memoizeFormat(
-    (watts) => `${STRAVA_POWER_START_TAG}${watts}</power><gpxpx:PowerInWatts>${watts}</gpxpx:PowerInWatts>`,
-  );
-  return ({ hr, cadence, powerW, speedSensor }) => {
-    let values = hr === null ? '' : formatHr(hr);
-    if (cadence !== null) values += formatCadence(cadence);
-    if (speedSensor !== null) values += `<gpxtpx:speed>${speedSensor.toFixed(2)}</gpxtpx:speed>`;
-    const start = powerW === null ? '<extensions>' : `<extensions>${formatPower(Math.round(powerW))}`;
-    if (values) return `${start}<gpxtpx:TrackPointExtension>${values}</gpxtpx:TrackPointExtension></extensions>`;
-    return powerW === null ? '' : `${start}</extensions>`;
-  };
-}
-
-function createTimeFormatter(): (timeMs: number) => string {
-  const formatMinute = memoizeFormat((minute) =>
-    `<time>${new Date(minute * MS_PER_MINUTE).toISOString()}`.slice(0, -'00.000Z'.length),
-  );
-  const formatSeconds = memoizeFormat(
-    (offsetMs) => `${offsetMs < 10_000 ? '0' : ''}${Math.floor(offsetMs) / 1000}Z</time>`,
-  );
-  return (timeMs) => {
-    const minute = Math.floor(timeMs / MS_PER_MINUTE);
-    return formatMinute(minute) + formatSeconds(timeMs - minute * MS_PER_MINUTE);
-  };
-}
-
-export interface GpxTrackHeader {
+interface GpxTrackHeader {
   name: string;
   activityType?: ActivityType;
   waypoints?: readonly WaypointFields[];
@@ -107,7 +52,7 @@ function formatTrackStart({ name, activityType, waypoints = [] }: GpxTrackHeader
 }
 
 /** A GPX 1.1 document is `header`, then `formatPoints` of each page of points in order, then `footer`. */
-export interface GpxTrackWriter {
+interface GpxTrackWriter {
   header: string;
   /** Starts a new `trkseg` wherever `segmentIndex` changes, also between two calls. */
   formatPoints(points: readonly FilePoint[]): string;
@@ -115,18 +60,7 @@ export interface GpxTrackWriter {
 }
 
 export function createGpxTrackWriter(trackHeader: GpxTrackHeader): GpxTrackWriter {
-  const formatTime = createTimeFormatter();
-  const formatSensorValues = createSensorFormatter();
-  let segmentIndex: number | null = null;
-
-  function formatPoint(point: FilePoint): string {
-    const segmentBreak = segmentIndex !== null && segmentIndex !== point.segmentIndex ? SEGMENT_BREAK : '';
-    segmentIndex = point.segmentIndex;
-    const position = formatPosition(point.lat, point.lon);
-    const time = point.timeMs === null ? '' : formatTime(point.timeMs);
-    return `${segmentBreak}<trkpt ${position}>${formatElevation(point.ele)}${time}${formatSensorValues(point)}</trkpt>\n`;
-  }
-
+  const formatPoint = createTrackPointFormatter();
   return {
     header: formatTrackStart(trackHeader),
     formatPoints: (points) => points.map(formatPoint).join(''),

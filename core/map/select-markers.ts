@@ -5,7 +5,7 @@ import { TILE_SIZE, type MapCamera } from './camera';
 /** Reaches past the edges of a phone's screen, wherever in its tile the camera's center is. */
 const MAX_CENTER_DISTANCE = 1100;
 /** Each marker is a native view. */
-export const MAX_MARKER_COUNT = 80;
+export const MAX_MARKER_COUNT = 120;
 
 /** The tile under the center of a camera. It stays the same during small movements. */
 export interface CameraTile extends MercatorPoint {
@@ -25,18 +25,25 @@ export function selectMarkers<Item extends LatLon>(
   minSpacing: number,
 ): Item[] {
   const tileCount = 2 ** tile.zoom;
-  const selected: (MercatorPoint & { item: Item })[] = [];
-  for (const item of items.slice().reverse()) {
+  // One item per grid cell bounds the pairwise comparison below.
+  const cells = new Map<string, MercatorPoint & { item: Item; index: number }>();
+  items.forEach((item, index) => {
     const point = projectMercator(item);
     const worldOffsetX = point.x - (tile.x + 0.5) / tileCount;
     // Subtracting whole worlds takes the short way across the antimeridian.
     const x = (worldOffsetX - Math.round(worldOffsetX)) * tileCount * TILE_SIZE;
     const y = (point.y * tileCount - tile.y - 0.5) * TILE_SIZE;
-    if (Math.hypot(x, y) > MAX_CENTER_DISTANCE) continue;
-    if (selected.every((other) => Math.hypot(other.x - x, other.y - y) >= minSpacing)) selected.push({ x, y, item });
-  }
-  return selected
+    if (Math.hypot(x, y) > MAX_CENTER_DISTANCE) return;
+    cells.set(`${Math.floor(x / minSpacing)}/${Math.floor(y / minSpacing)}`, { x, y, item, index });
+  });
+  const candidates = [...cells.values()]
     .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y))
     .slice(0, MAX_MARKER_COUNT)
-    .map(({ item }) => item);
+    .sort((first, second) => second.index - first.index);
+  const selected: typeof candidates = [];
+  for (const candidate of candidates) {
+    if (selected.every(({ x, y }) => Math.hypot(x - candidate.x, y - candidate.y) >= minSpacing))
+      selected.push(candidate);
+  }
+  return selected.map(({ item }) => item);
 }

@@ -36,6 +36,7 @@ test('routes', async ({ phone }) => {
   await tapButton(phone, 'Open full-screen map');
   await captureState(phone, 'route-map', { isDense: true });
   await tapButton(phone, 'Follow');
+  await expect(getButton(phone, 'Follow anyway')).toBeVisible();
   await captureState(phone, 'route-shortfall', { isDense: true });
 });
 

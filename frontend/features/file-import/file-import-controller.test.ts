@@ -57,8 +57,11 @@ describe('import preview', () => {
     expect(preview).toMatchObject({ lines: [], waypoints: [{ name: 'Car' }] });
   });
 
-  it('does not offer a track as an activity if its time does not advance', async () => {
-    const points = generateTrackPoints(10).map((point) => ({ ...point, timeMs: 1.7e12 }));
+  it('does not offer a track as an activity if few of its points have a time', async () => {
+    const points = generateTrackPoints(10).map((point, index) => ({
+      ...point,
+      timeMs: index < 2 ? point.timeMs : null,
+    }));
     expect((await pickFile(app, formatTrackGpx(points))).preview.lines[0].isTimed).toBe(false);
   });
 

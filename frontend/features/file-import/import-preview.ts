@@ -11,7 +11,7 @@ import { createActivityRepository } from '../../database/activity-repository';
 import type { Database } from '../../database/database';
 import type { FileImportDependencies, ImportPreview, PreviewLine } from './types';
 
-const MIN_TIMED_FRACTION = 0.9;
+const MIN_TIMED_FRACTION = 0.5;
 const FINGERPRINT_SAMPLE_COUNT = 4;
 /** A recording starts before its first fix, so its exported track starts later than the activity. */
 const MAX_FIRST_FIX_DELAY_MS = 3_600_000;
@@ -26,11 +26,11 @@ function computeFingerprint(points: FilePoint[], lengthM: number): string {
   return `[${points.length} ${Math.round(lengthM)} ${samples.map(formatPositionKey).join(' ')}]`;
 }
 
-/** Returns null unless the line is a recording: nearly all points have a time, and time passes. */
+/** Returns null unless the line is a recording: most points have a time, and it is after 1970. */
 function getRecordingStartMs({ kind, points }: FileLine): number | null {
   const timesMs = points.flatMap(({ timeMs }) => timeMs ?? []);
   const [startMs = 0] = timesMs;
-  const hasTimes = timesMs.length >= MIN_TIMED_FRACTION * points.length && timesMs.some((timeMs) => timeMs > startMs);
+  const hasTimes = timesMs.length >= MIN_TIMED_FRACTION * points.length;
   return kind === 'track' && hasTimes && startMs > 0 ? startMs : null;
 }
 

@@ -17,12 +17,12 @@ export const fileImport = {
   activityType: 'Activity type',
   untimed: 'No times, so it can’t be an activity',
   alreadySaved: { route: 'Already in Routes', activity: 'Already in Activities' },
-  combine: { title: 'Combine into one route', subtitle: 'In this order. Gaps between tracks stay gaps.' },
+  combine: { title: 'Combine into one route', subtitle: 'Gaps between tracks stay gaps' },
   waypoints: {
-    onRoute: 'Added to the route',
-    onNearestRoute: 'Each is added to the nearest route',
-    standalone: 'Saved as standalone waypoints',
-    someSaved: 'Saved as standalone. Skips the {{count, number}} you already have.',
+    onRoute: 'Add to the route',
+    onNearestRoute: 'Add each to the nearest route',
+    standalone: 'Add as standalone waypoints',
+    someSaved: 'Add as standalone, except the {{count, number}} you already have',
     allSaved: 'Already in Waypoints',
   },
   duplicate: {

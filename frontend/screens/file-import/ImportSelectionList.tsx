@@ -26,11 +26,12 @@ function LineRow({ line, preview, selection, onChange }: SelectionProps & { line
   const { formatDistance, formatShortLength } = useFormatter();
   const { lengthM, elevation, outline } = line.summary;
   const isImportable = canImportLine(line, selection.target);
+  const isSaved = line.savedIds[selection.target] !== null;
   const facts = [
     formatDistance(lengthM).text,
-    elevation && t('fileImport.ascent', { ascent: formatShortLength(elevation.ascentM).text }),
+    elevation && !isSaved && t('fileImport.ascent', { ascent: formatShortLength(elevation.ascentM).text }),
     outline.segments.length > 1 && t('fileImport.segmentCount', { count: outline.segments.length }),
-    line.savedIds[selection.target] && t(`fileImport.alreadySaved.${selection.target}`),
+    isSaved && t(`fileImport.alreadySaved.${selection.target}`),
   ];
 
   function toggleLine(): void {

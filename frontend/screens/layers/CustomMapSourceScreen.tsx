@@ -18,7 +18,7 @@ import { getUserMessage } from '../../features/errors/user-error';
 import type { SourcePreview } from '../../features/map-sources/source-previews';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createMeasurement } from '../../i18n/formatter';
-import { useDiscardGuard } from '../waypoints/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { SourcePreviewCard } from './SourcePreviewCard';
 
 const MAX_ZOOM_STEPS = listZooms(CUSTOM_MAX_ZOOM_LIMITS);

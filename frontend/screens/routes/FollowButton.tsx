@@ -6,6 +6,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { toPercent } from '../offline-packs/pack-text';
 
 /** Starts guidance and shows the Map tab. If part of the route has no offline map, it says so first. */
 export function FollowButton({ routeId }: { routeId: string }) {
@@ -19,8 +20,8 @@ export function FollowButton({ routeId }: { routeId: string }) {
   const [followRoute, isStarting] = useAsyncAction(async () => {
     const isWarned = coveredPercent !== null;
     setCoveredPercent(null);
-    const coverage = isWarned ? null : await offlinePacks.readRouteCoverage(routeId);
-    if (coverage && coverage.fraction < 1) setCoveredPercent(Math.floor(coverage.fraction * 100));
+    const fraction = isWarned ? 1 : ((await offlinePacks.readRouteCoverage(routeId))?.fraction ?? 0);
+    if (fraction < 1) setCoveredPercent(toPercent(fraction));
     else if (await guidance.startGuidance(routeId)) showMap();
   });
 

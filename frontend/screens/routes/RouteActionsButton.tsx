@@ -32,8 +32,8 @@ export function RouteActionsButton({ route }: { route: RouteOverview }) {
   });
   const [deleteRoute] = useAsyncAction(async () => {
     closeLayer();
-    await routes.deleteRoute(route.id);
     navigation.goBack();
+    await routes.deleteRoute(route.id);
   });
 
   return (

@@ -28,7 +28,7 @@ const SOURCE_ICONS: Record<RouteSource, IconName> = {
 export const RouteCard = memo(function RouteCard({ route }: { route: RouteListItem }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const shapeWidth = useIsNarrowScreen() ? 84 : 124;
+  const isNarrow = useIsNarrowScreen();
   const { segments, profile } = route.thumbnail;
   return (
     <Card variant="flush" style={styles.card} onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}>
@@ -44,7 +44,7 @@ export const RouteCard = memo(function RouteCard({ route }: { route: RouteListIt
         <View>
           <TrackShape
             segments={segments}
-            width={shapeWidth}
+            width={isNarrow ? 100 : 124}
             height={PICTURE_HEIGHT}
             color={mapColors.route}
             lineWidth={3}
@@ -54,7 +54,9 @@ export const RouteCard = memo(function RouteCard({ route }: { route: RouteListIt
           {profile.length > 1 && <AreaChart series={profile} height={64} tone="route" minYSpan={MIN_PROFILE_SPAN_M} />}
         </Column>
         <Row gap="xs" style={styles.pills}>
-          <Pill variant="floating" icon={SOURCE_ICONS[route.source]} label={t(`routes.sources.${route.source}`)} />
+          {!isNarrow && (
+            <Pill variant="floating" icon={SOURCE_ICONS[route.source]} label={t(`routes.sources.${route.source}`)} />
+          )}
           <RouteCoveragePill key={route.id} routeId={route.id} />
         </Row>
       </Row>

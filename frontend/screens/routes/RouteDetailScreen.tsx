@@ -32,12 +32,12 @@ const MIN_DETOUR_OFFSET_M = 500;
 /** More dots than this would hide the profile. */
 const MAX_CHART_MARKER_COUNT = 20;
 
-interface RouteCardProps {
+interface DetailCardProps {
   route: RouteOverview;
   waypoints: Waypoint[] | undefined;
 }
 
-function SummaryCard({ route, waypoints }: RouteCardProps) {
+function SummaryCard({ route, waypoints }: DetailCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const coverage = useRouteCoverage(route.id);
@@ -73,7 +73,7 @@ function SummaryCard({ route, waypoints }: RouteCardProps) {
   );
 }
 
-function ProfileCard({ route, waypoints }: RouteCardProps) {
+function ProfileCard({ route, waypoints }: DetailCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatter();

@@ -1,4 +1,3 @@
-import type { RouteListItem } from '@tarnway/core/route/types';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Flex';
@@ -19,12 +18,14 @@ function Fact({ icon, measurement }: { icon: IconName; measurement: Measurement 
   );
 }
 
+interface RouteFactsProps {
+  lengthM: number;
+  elevation: { ascentM: number } | null;
+  waypointCount: number;
+}
+
 /** One line with the length, ascent and waypoint count of a route. */
-export function RouteFacts({
-  lengthM,
-  elevation,
-  waypointCount,
-}: Pick<RouteListItem, 'lengthM' | 'elevation' | 'waypointCount'>) {
+export function RouteFacts({ lengthM, elevation, waypointCount }: RouteFactsProps) {
   const { t } = useTranslation();
   const { formatDistance, formatShortLength } = useFormatter();
   return (

@@ -26,7 +26,8 @@ export function RouteProfileChart({ route: { elevation, outline, lengthM }, ...c
     <AreaChart
       {...chartProps}
       series={outline.profile}
-      height={104}
+      xDomain={[0, lengthM]}
+      height={116}
       tone="route"
       minYSpan={MIN_PROFILE_SPAN_M}
       xAxis={{ unitSize: longUnitM, unit: t(`common.units.${longUnit}`) }}

@@ -14,7 +14,7 @@ import { WAYPOINT_ICONS } from '../../components/waypoint-icons';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { UserError } from '../../features/errors/user-error';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { WaypointOptionsCard } from './WaypointOptionsCard';
 import { WaypointPositionCard } from './WaypointPositionCard';
 

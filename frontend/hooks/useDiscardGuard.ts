@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Holds back any navigation that would remove the screen while `hasChanges` is true, until the user decides. */
 export function useDiscardGuard(hasChanges: boolean) {

@@ -1,0 +1,67 @@
+/** Formats GPX points. Without a JIT, calls and concatenations dominate an export, so there are few of them. */
+import type { FilePoint } from './types';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Strava reads power from an element named `power`. The GPX schema requires a foreign namespace for it. */
+const STRAVA_POWER_START_TAG = '<power xmlns="urn:tarnway:gpx">';
+
+export const SEGMENT_BREAK = '</trkseg>\n<trkseg>\n';
+
+/** Rounds to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
+export function formatPosition(lat: number, lon: number): string {
+  return `lat="${lat.toFixed(7)}" lon="${(lon > 179.9999999 ? -180 : lon).toFixed(7)}"`;
+}
+
+export function formatElevation(ele: number | null | undefined): string {
+  return typeof ele === 'number' ? `<ele>${Math.round(ele * 100) / 100}</ele>` : '';
+}
+
+function formatPower(powerW: number): string {
+  const watts = Math.round(powerW);
+  return `${STRAVA_POWER_START_TAG}${watts}</power><gpxpx:PowerInWatts>${watts}</gpxpx:PowerInWatts>`;
+}
+
+/** The elements are cached by value, because values repeat along a track. */
+function createSensorFormatter(): (point: FilePoint) => string {
+  const hrElements: string[] = [];
+  const cadenceElements: string[] = [];
+  const powerElements: string[] = [];
+  return ({ hr, cadence, powerW, speedSensor }) => {
+    let values = hr === null ? '' : (hrElements[hr] ??= `<gpxtpx:hr>${Math.round(hr)}</gpxtpx:hr>`);
+    if (cadence !== null) values += cadenceElements[cadence] ??= `<gpxtpx:cad>${Math.round(cadence)}</gpxtpx:cad>`;
+    if (speedSensor !== null) values += `<gpxtpx:speed>${speedSensor.toFixed(2)}</gpxtpx:speed>`;
+    const power = powerW === null ? '' : (powerElements[powerW] ??= formatPower(powerW));
+    if (!values) return power && `<extensions>${power}</extensions>`;
+    return `<extensions>${power}<gpxtpx:TrackPointExtension>${values}</gpxtpx:TrackPointExtension></extensions>`;
+  };
+}
+
+/** Calls `Date.toISOString` once per minute of the track. */
+function createTimeFormatter(): (timeMs: number) => string {
+  const secondSuffixes: string[] = [];
+  let minuteStartMs = Infinity;
+  let minutePrefix = '';
+  return (timeMs) => {
+    if (timeMs < minuteStartMs || timeMs >= minuteStartMs + MS_PER_MINUTE) {
+      minuteStartMs = Math.floor(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+      minutePrefix = `<time>${new Date(minuteStartMs).toISOString()}`.slice(0, -'00.000Z'.length);
+    }
+    const offsetMs = Math.floor(timeMs - minuteStartMs);
+    return minutePrefix + (secondSuffixes[offsetMs] ??= `${offsetMs < 10_000 ? '0' : ''}${offsetMs / 1000}Z</time>`);
+  };
+}
+
+/** The result formats the consecutive points of one track, with a segment break wherever `segmentIndex` changes. */
+export function createTrackPointFormatter(): (point: FilePoint) => string {
+  const formatTime = createTimeFormatter();
+  const formatSensorValues = createSensorFormatter();
+  let segmentIndex: number | null = null;
+  return (point) => {
+    const start = segmentIndex === null || segmentIndex === point.segmentIndex ? '<trkpt ' : `${SEGMENT_BREAK}<trkpt `;
+    segmentIndex = point.segmentIndex;
+    const position = formatPosition(point.lat, point.lon);
+    const time = point.timeMs === null ? '' : formatTime(point.timeMs);
+    return `${start}${position}>${formatElevation(point.ele)}${time}${formatSensorValues(point)}</trkpt>\n`;
+  };
+}
