@@ -24,7 +24,7 @@ test('an upload fails offline and is done after Retry', { tag: '@acceptance-10' 
 test('a finished upload opens on the site', async ({ phone, panel }) => {
   await recordActivity(phone, panel, ACTIVITY);
   await tapButton(phone, 'Upload');
-  await tapButton(phone, 'Link Sicami');
+  await tapButton(phone, /^Link Sicami/);
   await uploadToSite(phone, 'Sicami');
   await tapButton(phone, 'View on Sicami');
   await expect(panel.getLogEntries('System log')).toHaveText(['Opened https://sicami.example/activities/1001']);

@@ -41,7 +41,9 @@ const BACKWARD_JUMP_WEIGHT = 1.3;
 const FIRST_JUMP_WEIGHT = 0.5;
 /** Two recordings of one path lie up to this far apart, so a smaller difference in offset is no evidence. */
 const OFFSET_TOLERANCE_M = 20;
-const OFFSET_WEIGHT = 0.5;
+const EXCESS_OFFSET_WEIGHT = 1.5;
+/** Selects the nearest of equally good matches. It does not accumulate. */
+const TIE_BREAK_OFFSET_WEIGHT = 0.5;
 /** Added to every other hypothesis at each step, so that weak evidence never adds up to a change of lap. */
 const SWITCH_COST = 3;
 const OPPOSITE_COURSE_COST = 25;
@@ -124,10 +126,10 @@ export function matchProgress(
       match.cost *= FIRST_JUMP_WEIGHT;
       if (isCourseOpposite(index, projection.edgeIndex, fix)) match.cost += OPPOSITE_COURSE_COST;
     }
-    match.cost += OFFSET_WEIGHT * Math.max(0, projection.offsetM - projections[0].offsetM - OFFSET_TOLERANCE_M);
+    match.cost += EXCESS_OFFSET_WEIGHT * Math.max(0, projection.offsetM - projections[0].offsetM - OFFSET_TOLERANCE_M);
     return match;
   });
-  const match = selectLowest(matches, ({ cost, projection }) => cost + OFFSET_WEIGHT * projection.offsetM);
+  const match = selectLowest(matches, ({ cost, projection }) => cost + TIE_BREAK_OFFSET_WEIGHT * projection.offsetM);
   if (isOutlier(fix, state.previousFix)) return { match, state: { ...state, previousFix: null } };
   if (state.anchor && movedM < STEP_M) return { match, state: { ...state, previousFix: fix } };
   return { match, state: { anchor: fix, previousFix: fix, hypotheses: pruneHypotheses(match, matches) } };

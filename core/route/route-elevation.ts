@@ -21,7 +21,7 @@ export function buildRouteElevation({ geometry, distancesM }: SegmentIndex): Rou
   const totals = createElevationTotals();
   distancesM.forEach((distanceM, coordinateIndex) => {
     const ele = geometry[coordinateIndex]?.[2];
-    if (ele === undefined) return;
+    if (typeof ele !== 'number') return;
     addElevation(totals, ele);
     elevation.distancesM.push(distanceM);
     elevation.elevationsM.push(ele);

@@ -20,10 +20,10 @@ test('following a route', async ({ phone, panel }) => {
   await startFollowing(phone, { name, segments: [geometry], waypoints });
   await startRecording(phone);
   await walkSampleTrail(panel, 4);
-  await advanceWithScreenOff(panel, 150);
+  await advanceWithScreenOff(panel, 270);
   await panel.advanceSeconds(1);
   await captureState(phone, 'guidance-waypoint');
-  await advanceWithScreenOff(panel, 150);
+  await advanceWithScreenOff(panel, 100);
   await captureState(phone, 'guidance-following', { isDense: true });
   await setGpsOffset(panel, 160);
   await panel.advanceSeconds(3);
@@ -55,9 +55,9 @@ test('a route with a gap and no elevation', async ({ phone, panel }) => {
   await panel.advanceSeconds(2);
   await captureState(phone, 'guidance-join');
   await walkSampleTrail(panel, 10);
-  await advanceWithScreenOff(panel, 88);
+  await advanceWithScreenOff(panel, 122);
   await captureState(phone, 'guidance-gap', { isDense: true });
-  await advanceWithScreenOff(panel, 70);
+  await advanceWithScreenOff(panel, 65);
   await captureState(phone, 'guidance-arrived');
   await setGpsSignal(panel, 'Lost');
   await panel.advanceSeconds(25);
@@ -83,7 +83,7 @@ test.describe('in the evening', () => {
     await tapButton(phone, 'Show more');
     await tapButton(phone, 'Reverse direction');
     await walkSampleTrail(panel, 10);
-    await advanceWithScreenOff(panel, 25);
+    await advanceWithScreenOff(panel, 30);
     await captureState(phone, 'guidance-reverse-offer');
     await tapButton(phone, 'Reverse');
     await tapButton(phone, 'Show more');

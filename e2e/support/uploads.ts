@@ -16,12 +16,12 @@ export async function submitStravaKey(phone: Locator) {
 /** Starts and ends on Activity detail. */
 export async function linkStravaFromActivity(phone: Locator) {
   await tapButton(phone, 'Upload');
-  await tapButton(phone, 'Link Strava');
+  await tapButton(phone, /^Link Strava/);
   await submitStravaKey(phone);
   await expect(getButton(phone, 'Upload')).toBeVisible();
 }
 
 export async function uploadToSite(phone: Locator, siteName: 'Strava' | 'Sicami') {
   await tapButton(phone, 'Upload');
-  await tapButton(phone, `Upload to ${siteName}`);
+  await tapButton(phone, new RegExp(`^Upload to ${siteName}`));
 }

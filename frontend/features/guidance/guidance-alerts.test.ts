@@ -160,6 +160,12 @@ describe('lost GPS', () => {
     expect(app.listAlertTypes()).toEqual(['warning']);
   });
 
+  it('warns if no usable fix arrives at all', async () => {
+    const app = await startInBackground();
+    await app.reportFixes(ON_ROUTE, 120, { accuracyM: 200 });
+    expect(app.listAlertTypes()).toEqual(['warning']);
+  });
+
   it('has the system notify the user if no code runs for 5 minutes', async () => {
     const app = await startOnRoute();
     await app.reportFixes(ON_ROUTE, 400);

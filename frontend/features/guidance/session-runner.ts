@@ -46,8 +46,10 @@ export function createSessionRunner(
 
   /** Null ends guidance. */
   async function replaceSession(nextSession: GuidanceSession | null): Promise<void> {
+    const wasFollowing = session?.isPaused === false;
     publishSession(nextSession);
     await saveSession();
+    if (!wasFollowing && isSignalWatched()) await signalWatchdog.restartTimeout(clock.getNowMs());
     if (nextSession && !nextSession.isPaused) return;
     await signalWatchdog.disarmWatchdog();
     await alerts.cancelNotification(ROUTE_NOTIFICATION_ID);
@@ -77,7 +79,7 @@ export function createSessionRunner(
     }
     await warnOfSunset();
     const nowMs = clock.getNowMs();
-    if (isSignalWatched()) await signalWatchdog.recordFix(nowMs);
+    if (isSignalWatched()) await signalWatchdog.restartTimeout(nowMs);
     if (result.alerts.length > 0 || Math.abs(nowMs - savedAtMs) >= CHECKPOINT_INTERVAL_MS) await saveSession();
   }
 

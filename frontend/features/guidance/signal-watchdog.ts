@@ -11,30 +11,30 @@ const NOTIFICATION_ID = 'guidance-signal';
  */
 export function createSignalWatchdog(alerts: AlertsController) {
   /** Null while disarmed. */
-  let lastFixAtMs: number | null = null;
+  let armedAtMs: number | null = null;
 
   function getText() {
     return { title: t('guidance.signalLost.title'), body: t('guidance.signalLost.notification') };
   }
 
-  async function recordFix(nowMs: number): Promise<void> {
-    if (lastFixAtMs === null) await alerts.cancelNotification(NOTIFICATION_ID);
-    lastFixAtMs = nowMs;
+  async function restartTimeout(nowMs: number): Promise<void> {
+    if (armedAtMs === null) await alerts.cancelNotification(NOTIFICATION_ID);
+    armedAtMs = nowMs;
     await alerts.postponeNotification({ id: NOTIFICATION_ID, timeMs: nowMs + NOTIFICATION_DELAY_MS, ...getText() });
   }
 
-  /** Also removes the notification of an earlier process. The next `recordFix` arms the watchdog again. */
+  /** Also removes the notification of an earlier process. The next `restartTimeout` arms the watchdog again. */
   async function disarmWatchdog(): Promise<void> {
-    lastFixAtMs = null;
+    armedAtMs = null;
     await alerts.cancelNotification(NOTIFICATION_ID);
   }
 
   async function checkSignal(nowMs: number, isRequired: boolean): Promise<void> {
-    if (lastFixAtMs === null) return;
-    if (isRequired && nowMs - lastFixAtMs < SIGNAL_TIMEOUT_MS) return;
+    if (armedAtMs === null) return;
+    if (isRequired && nowMs - armedAtMs < SIGNAL_TIMEOUT_MS) return;
     await disarmWatchdog();
     if (isRequired) await alerts.playAlert({ type: 'warning', notificationId: NOTIFICATION_ID, ...getText() });
   }
 
-  return { recordFix, disarmWatchdog, checkSignal };
+  return { restartTimeout, disarmWatchdog, checkSignal };
 }

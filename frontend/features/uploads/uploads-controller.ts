@@ -114,22 +114,24 @@ export async function createUploadsController(
     }
   }
 
-  /** Starts or retries an upload, and resolves when it has finished. Does nothing if it is running or done. */
-  async function uploadActivity(activityId: string, site: UploadSite): Promise<void> {
+  /** Starts or retries an upload, and resolves to its finished record, or to null if it is already running or done. */
+  async function uploadActivity(activityId: string, site: UploadSite): Promise<UploadRecord | null> {
     if (!store.getState().accounts[site]) {
       throw new UserError(t('uploads.errors.notLinked', { siteName: t(`uploads.siteNames.${site}`) }));
     }
     const key = getUploadKey(activityId, site);
-    if (runningUploads.has(key)) return;
+    if (runningUploads.has(key)) return null;
     const runningUpload = { abortController: new AbortController(), deadlineMs: Infinity };
     runningUploads.set(key, runningUpload);
     try {
       const records = await repository.listRecords(activityId);
-      if (records.some((record) => record.site === site && record.state === 'done')) return;
+      if (records.some((record) => record.site === site && record.state === 'done')) return null;
       const record: UploadRecord = { activityId, site, state: 'pending', remoteId: null, error: null };
       await repository.upsertRecord(record);
       incrementRevision();
-      await repository.updateRecord(await transferActivity(record, runningUpload));
+      const finishedRecord = await transferActivity(record, runningUpload);
+      await repository.updateRecord(finishedRecord);
+      return finishedRecord;
     } finally {
       runningUploads.delete(key);
       incrementRevision();

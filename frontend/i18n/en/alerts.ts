@@ -21,7 +21,7 @@ export const alerts = {
     isSpeechEnabled: 'Spoken alerts',
     isKeepScreenOnEnabled: 'Keep screen on',
     test: 'Test alert: {{title}}',
-    testHint: 'Test an alert. It plays at media volume, even on silent.',
+    testHint: 'Tap to test. Alerts use the media volume.',
     testTitles: { offRoute: 'Off route', onRoute: 'On route', waypoint: 'Waypoint' },
   },
 } as const;

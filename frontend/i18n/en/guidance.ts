@@ -27,7 +27,7 @@ export const guidance = {
     },
     gap: {
       title: '{{distance}} to the next part',
-      body: 'The route has a gap. It continues to the {{direction}}.',
+      body: 'Gap in the route. It resumes to the {{direction}}.',
       spoken: 'The route has a gap. It continues in {{distance}}, {{direction}}',
     },
   },
@@ -45,7 +45,7 @@ export const guidance = {
   mutedBody: '{{body}} · Muted',
   alertSettings: 'Alert settings',
   pause: 'Pause navigation',
-  pauseHint: 'Keeps your progress, silences alerts',
+  pauseHint: 'Alerts stop, progress is kept',
   resume: 'Resume navigation',
   paused: 'Navigation paused',
   completed: 'Route complete',

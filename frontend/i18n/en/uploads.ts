@@ -37,6 +37,8 @@ export const uploads = {
     done: 'Uploaded to {{siteName}}',
     failed: '{{siteName}} upload failed',
   },
+  doneToast: 'Your activity is on {{siteName}}',
+  failedToast: 'Couldn’t upload to {{siteName}}',
   keepOpen: 'Keep Tarnway open until it finishes',
   errors: {
     network: 'No connection',

@@ -20,9 +20,15 @@ interface UploadChoiceRowProps {
 /** Offers the next step toward having the activity on `site`. */
 export function UploadChoiceRow({ site, activityId, record, onChoose }: UploadChoiceRowProps) {
   const { t } = useTranslation();
-  const { uploads, activities } = useRuntime();
+  const { uploads, activities, toasts } = useRuntime();
   const { siteName, icon, tone, account, hasDirectUpload, startLinking, openSite } = useUploadSite(site);
-  const [uploadActivity] = useAsyncAction(() => uploads.uploadActivity(activityId, site));
+  const [uploadActivity] = useAsyncAction(async () => {
+    const result = await uploads.uploadActivity(activityId, site);
+    if (!result) return;
+    // The status banner may be scrolled out of view, or the user may have left the screen.
+    if (result.error === null) toasts.showToast({ message: t('uploads.doneToast', { siteName }) });
+    else toasts.showToast({ kind: 'error', message: t('uploads.failedToast', { siteName }) });
+  });
   const [openRemoteActivity] = useAsyncAction(uploads.openRemoteActivity);
   const [exportGpx, isExporting] = useAsyncAction(() => activities.exportActivity(activityId));
 
@@ -31,9 +37,7 @@ export function UploadChoiceRow({ site, activityId, record, onChoose }: UploadCh
       onChoose();
       runAction();
     }
-    return (
-      <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} aria-label={title} onPress={handlePress} />
-    );
+    return <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} onPress={handlePress} />;
   }
 
   if (!hasDirectUpload) {

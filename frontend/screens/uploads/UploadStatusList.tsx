@@ -10,6 +10,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { UploadRecord } from '../../database/schema/uploads';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Tone } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { useUploadRecords } from './useUploadRecords';
@@ -51,13 +52,14 @@ function UploadAction({ record }: { record: UploadRecord }) {
 export function UploadStatusList({ activityId }: { activityId: string }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return useUploadRecords(activityId).map((record) => {
     const { site, state, error } = record;
     const { icon, tone } = STATE_STYLES[state];
     const toneStyle = { backgroundColor: tones[tone].tint, borderColor: tones[tone].badge };
     return (
       <Row key={site} role="status" aria-live="polite" gap="md" style={[styles.banner, toneStyle]}>
-        <IconBadge variant="solid" icon={icon} tone={tone} />
+        {!isNarrowScreen && <IconBadge variant="solid" icon={icon} tone={tone} />}
         <TitleBlock
           title={t(`uploads.states.${state}`, { siteName: t(`uploads.siteNames.${site}`) })}
           subtitle={state === 'done' ? undefined : (error ?? t('uploads.keepOpen'))}
