@@ -44,7 +44,7 @@ test.describe('dashboard', () => {
     await panel.advanceSeconds(12);
     await expect(getStatistic(phone, 'Time')).toContainText('0:12');
     await expect(getStatistic(phone, 'Speed')).toContainText('7.2 km/h');
-    await expect(getStatistic(phone, '3 s power')).toContainText(/\d+ W/);
+    await expect(getStatistic(phone, '3 s power')).toContainText(/\d+\sW/);
     await expect(getStatistic(phone, 'Heart rate')).toHaveAccessibleName('Heart rate: –, No sensor');
   });
 });
@@ -63,6 +63,7 @@ test.describe('compass', () => {
   test('turns the dial the short way across north', async ({ phone, panel }) => {
     await panel.setNumber('Magnetic heading', 2);
     await openTool(phone, 'Compass');
+    await selectRadio(phone, 'Magnetic north');
     const readRotationDeg = () =>
       phone.getByTestId('compass-dial').evaluate((dial) => parseFloat(dial.style.transform.replace('rotate(', '')));
     await expect.poll(readRotationDeg).toBeCloseTo(-2);

@@ -9,14 +9,15 @@ const PAIR = String.raw`${NUMBER}(?:,|%2C|~|%7E)(?:\+| |%20)?${NUMBER}`;
 const POSITION_PATTERNS = [
   // A Google Maps link lists earlier searches first and the selected place last.
   `^.*!3d${NUMBER}!4d${NUMBER}`,
-  String.raw`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}(?=$|[&#(\s]|\+?\(|(?:%20)?%28)`,
+  String.raw`[?&](?:q|query|destination|daddr|coordinate|pin)=(?:loc:)?${PAIR}(?=$|[&#(\s]|\+?\(|(?:%20)?%28)`,
   `^(?=.*[?&]mlat=${NUMBER})(?=.*[?&]mlon=${NUMBER})`,
   `/(?:place|search)/${PAIR}(?=$|[/?])`,
   // In `geo:0,0?q=address` the zeros are a placeholder.
-  String.raw`\bgeo:(?!0,0\?q=)${PAIR}`,
+  String.raw`\bgeo: ?(?!0,0\?q=)${PAIR}`,
   `[?&](?:ll|cp)=${PAIR}`,
   `^(?=.*[?&#]lat=${NUMBER})(?=.*[?&#](?:lon|lng)=${NUMBER})`,
-  `/@${PAIR}`,
+  // The view of a directions link is centered on neither end of its route.
+  `^(?!.*/dir/).*/@${PAIR}`,
   String.raw`[#&](?:map|marker)=[\d.]+/${NUMBER}/${NUMBER}`,
 ].map((source) => new RegExp(source, 'im'));
 

@@ -43,6 +43,12 @@ const NORTHEAST_TEXTS = [
   '46:30:00N 8:30:00E',
   '46 30 00 N 8 30 00 E',
   '46 30 8 30',
+  '46-30-00N 008-30-00E',
+  '46d30m00sN 8d30m00sE',
+  `"46°30'00"N 8°30'00"E"`,
+  '"46.5","8.5"',
+  'N: 46.5 E: 8.5',
+  'Latitude: 46.5 | Longitude: 8.5',
   'Coordinates: 46°30′N 8°30′E\uFEFF / \uFEFF46.500°N 8.500°E\uFEFF / 46.500; 8.500',
   'Lat: 46.5, Long: 8.5',
   'Longitude 8.5 Latitude 46.5',
@@ -68,6 +74,7 @@ const NORTHEAST_TEXTS = [
   'https://maps.apple.com/place?coordinate=46.5,8.5&name=Pin',
   'https://www.openstreetmap.org/#map=15/46.5/8.5',
   'openstreetmap.org/?mlat=46.5&mlon=8.5#map=12/46.4/8.4',
+  'https://osmand.net/map?pin=46.5,8.5#15/46.4/8.4',
   'https://www.bing.com/maps?cp=46.5~8.5&lvl=14',
 ];
 
@@ -143,6 +150,7 @@ describe('refusal', () => {
     ['32T MS 616 49725', 'invalidGridReference'],
     ['32T AS 61634 49725', 'invalidGridReference'],
     ['https://maps.app.goo.gl/AbCdEf', 'linkWithoutPosition'],
+    ['https://www.google.com/maps/dir/A/B/@46.3,8.3,10z', 'linkWithoutPosition'],
     ['geo:0,0?q=Main+Street', 'linkWithoutPosition'],
     ['46.5 - 8.5', 'unrecognized'],
     ['8.5, 46.5, 2100', 'unrecognized'],

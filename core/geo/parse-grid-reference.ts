@@ -14,8 +14,8 @@ const MAX_NORTHING_M = 10_000_000;
 const ZONE_AND_BAND = String.raw`^(?:ZONE )?(\d{1,2}) ?([A-Z])`;
 const FRACTION = String.raw`(?:[.,]\d{1,3})?`;
 const UTM_PATTERN = new RegExp(
-  String.raw`${ZONE_AND_BAND}[ ,]*(?:E:? ?)?(\d{6,7}${FRACTION})(?: ?M)?(?: ?E)?[ ,;/]+` +
-    String.raw`(?:N:? ?)?(\d{1,8}${FRACTION})(?: ?M)?(?: ?N)?$`,
+  String.raw`${ZONE_AND_BAND}[ ,]*(?:E ?)?(\d{6,7}${FRACTION})(?: ?M)?(?: ?E)?[ ,;/]+` +
+    String.raw`(?:N ?)?(\d{1,8}${FRACTION})(?: ?M)?(?: ?N)?$`,
 );
 const MGRS_PATTERN = new RegExp(String.raw`${ZONE_AND_BAND} ?[A-Z]{2} ?(\d{2,10})(?: (\d{2,5}))?$`);
 

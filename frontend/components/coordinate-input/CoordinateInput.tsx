@@ -50,7 +50,6 @@ export function CoordinateInput({ label, letter, position, onChange, isRequired 
               autoComplete="off"
               autoCorrect={false}
               enterKeyHint="done"
-              selectTextOnFocus
               onChangeText={(text) => changeText(axis, text)}
               onBlur={finishTyping}
             />

@@ -8,7 +8,7 @@ export const coordinates = {
     conflictingSign: 'A minus sign means south or west, but the letter says the opposite. Remove one of them.',
     invalidGridReference: 'This grid reference doesn’t exist. Check its zone, letters and digits.',
     latOutOfRange: 'Latitude must be between −90 and 90.',
-    linkWithoutPosition: 'This link has no coordinates in it. Open it and copy them from the map.',
+    linkWithoutPosition: 'Can’t find a position in this link. Open it and copy the coordinates from the map.',
     lonOutOfRange: 'Longitude must be between −180 and 180.',
     minutesOutOfRange: 'Minutes and seconds must be less than 60.',
     tooLong: 'This text is too long. Paste only the coordinates.',

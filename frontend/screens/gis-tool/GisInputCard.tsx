@@ -56,7 +56,6 @@ function BearingField({ letter, inputs: { bearingTexts }, onChange }: FieldProps
       value={bearingTexts[letter]}
       error={parseBearingField(bearingTexts[letter]).error}
       inputMode="decimal"
-      selectTextOnFocus
       accessory={
         <AppText variant="small" tone="neutral">
           {t('gisTool.bearingUnit')}
@@ -84,7 +83,6 @@ function DistanceField({ inputs, onChange }: FieldProps) {
           value={inputs.distanceText}
           error={parseDistanceField(inputs).error}
           inputMode="decimal"
-          selectTextOnFocus
           onChangeText={(distanceText) => onChange((current) => ({ ...current, distanceText }))}
         />
       </Column>
