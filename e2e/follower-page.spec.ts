@@ -59,6 +59,15 @@ test.describe('with a position on the open page', () => {
     await expect(follower.locator('path.trail')).toHaveAttribute('d', /^M[\d ]+L[\d ]+$/);
   });
 
+  test('keeps the marker in view when a new position and a resize coincide', async ({ follower }) => {
+    await sharer.sendPosition({ lat: 46.562, lon: 8.342 });
+    await follower.setViewportSize({ width: 1280, height: 760 });
+    await runNextPoll(follower);
+    await follower.setViewportSize({ width: 390, height: 760 });
+    await follower.clock.runFor(1000);
+    await expect(follower.locator('.position-marker')).toBeInViewport();
+  });
+
   test('shows a gray marker and its age after 120 s without an update', async ({ backend, follower }) => {
     backend.clock.advanceSeconds(120);
     await runNextPoll(follower);

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { setGpsSignal } from './support/gps';
 import { getButton, getVisibleText, openTab, tapButton } from './support/phone';
 import { openRouteSearch, searchNearPlace } from './support/route-search';
 
@@ -76,6 +77,19 @@ test('sends the position of the user only for "Near me"', async ({ page, phone }
   await tapButton(phone, 'Near me');
   await expect(getVisibleText(phone, /routes nearby$/)).toBeVisible();
   expect(searchOrigins.at(-1)).toBe('46.5600,8.3400');
+});
+
+test.describe('without a GPS fix', () => {
+  test.use({ standInState: { gps: { signal: 'lost' } } });
+
+  test('"Near me" waits for the first fix', async ({ phone, panel }) => {
+    await openRouteSearch(phone);
+    await tapButton(phone, 'Near me');
+    await expect(getButton(phone, 'Near me')).toBeDisabled();
+    await setGpsSignal(panel, 'Good');
+    await panel.advanceSeconds(1);
+    await expect(getVisibleText(phone, /routes nearby$/)).toBeVisible();
+  });
 });
 
 test.describe('in a build without a backend', () => {

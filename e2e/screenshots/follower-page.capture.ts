@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { toLatLon } from '../../core/geo/coordinate';
+import { MAIN_TRAIL } from '../../dev/terrain/sample-trails';
 import { createSharer, runNextPoll, test } from '../support/backend';
 import { expect } from '../support/fixtures';
 import { captureState } from './capture-state';
@@ -24,8 +25,7 @@ test('follower page while sharing', async ({ backend, follower }) => {
   const sharer = await createSharer(backend);
   await follower.goto(sharer.link);
   await captureFollower(follower, 'waiting', 'Waiting for a position');
-  const { geometry } = (await backend.app.inject('/routes/raven-pike-horseshoe')).json();
-  for (const coordinate of geometry.slice(0, 90).filter((_coordinate, index) => index % 6 === 0)) {
+  for (const coordinate of MAIN_TRAIL.geometry.slice(0, 90).filter((_coordinate, index) => index % 6 === 0)) {
     backend.clock.advanceSeconds(120);
     await sharer.sendPosition(toLatLon(coordinate));
     await runNextPoll(follower);
@@ -38,7 +38,7 @@ test('follower page while sharing', async ({ backend, follower }) => {
 
 test('follower page without updates', async ({ backend, follower }) => {
   const sharer = await createSharer(backend, 3600);
-  await sharer.sendPosition({ lat: 46.56, lon: 8.34 });
+  await sharer.sendPosition(MAIN_TRAIL.start);
   await follower.goto(sharer.link);
   await expect(follower.getByRole('status')).toHaveText('Live');
   await follower.route(/latest$/, (route) => route.abort());

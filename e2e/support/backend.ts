@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
-import { tsImport } from 'tsx/esm/api';
-import type { DevBackend } from '../../dev/backend/dev-backend';
+import { createDevBackend, type DevBackend } from '../../dev/backend/dev-backend';
 import { BACKEND_PORT } from '../../dev/ports';
 import { createApiSession } from '../../dev/testing/live-api-client';
 import { TEST_START_TIME_MS } from '../../dev/testing/test-time';
 import { test as baseTest } from './fixtures';
-
-// Playwright's loader does not resolve the extensionless imports between workspaces.
-const { createDevBackend } = await tsImport('../../dev/backend/dev-backend.ts', import.meta.url);
 
 const FOLLOWER_POLL_INTERVAL_MS = 15_000;
 

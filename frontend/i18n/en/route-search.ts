@@ -23,8 +23,6 @@ export const routeSearch = {
     bike_one: '1 ride nearby',
     bike_other: '{{count}} rides nearby',
   },
-  length: 'Length',
-  ascent: 'Ascent',
   passesAt: 'Passes\n{{distance}} away',
   passesHere: 'Passes\nright here',
   saveLabel: 'Save {{name}}',

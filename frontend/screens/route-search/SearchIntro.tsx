@@ -9,10 +9,11 @@ import { waitForPosition } from './wait-for-position';
 
 export function SearchIntro({ onSelect }: { onSelect(name: string, position: LatLon): void }) {
   const { t } = useTranslation();
-  const { location, toasts } = useRuntime();
+  const { location, services, toasts } = useRuntime();
   const { mutate, isPending } = useMutation({
     networkMode: 'always',
-    mutationFn: async () => ((await location.requestPermission()) ? waitForPosition(location) : null),
+    mutationFn: async () =>
+      (await location.requestPermission()) ? waitForPosition(location, services.clock.getNowMs()) : null,
   });
 
   /** These callbacks do not run after unmounting, so a late fix never replaces a typed search. */

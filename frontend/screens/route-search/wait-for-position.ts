@@ -2,14 +2,14 @@ import type { LatLon } from '@tarnway/core/geo/types';
 import { t } from 'i18next';
 import { UserError } from '../../features/errors/user-error';
 import type { LocationController } from '../../features/location/location-controller';
-import { selectCurrentFix } from '../../features/location/location-state';
 
 const FIX_TIMEOUT_MS = 20_000;
+const MAX_FIX_AGE_MS = 120_000;
 
-/** Turns GPS on until the first fix. Any accuracy is sufficient for a search. */
-export async function waitForPosition(location: LocationController): Promise<LatLon> {
-  const currentFix = selectCurrentFix(location.store.getState());
-  if (currentFix) return currentFix;
+/** Uses a recent fix, or turns GPS on until the next one. Any accuracy is sufficient for a search. */
+export async function waitForPosition(location: LocationController, nowMs: number): Promise<LatLon> {
+  const lastFix = location.store.getState().fix;
+  if (lastFix && nowMs - lastFix.timeMs <= MAX_FIX_AGE_MS) return lastFix;
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       unsubscribe();
