@@ -6,7 +6,7 @@ import type { FilePoint } from './types';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
-const ROUTE_CHUNK_POINT_COUNT = 5000;
+const ROUTE_CHUNK_POINT_COUNT = 2500;
 
 const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Tarnway" xmlns="http://www.topografix.com/GPX/1/1" \

@@ -7,9 +7,7 @@ const TIME_PATTERN =
 
 /** Accepts a decimal comma, which programs write under some locales. Returns NaN for other text. */
 export function parseDecimal(text: string): number {
-  const value = Number(text);
-  if (value === 0 && text.trim() === '') return NaN;
-  return Number.isNaN(value) ? Number(text.replace(',', '.')) : value;
+  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
 }
 
 /** Returns null for NaN and for the out-of-range values that devices write for "unknown". */

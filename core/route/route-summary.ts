@@ -2,7 +2,7 @@ import { scaleProgress } from '../formats/progress';
 import type { ProgressCallback } from '../formats/types';
 import { computeBoundingBox } from '../geo/bounding-box';
 import { toLatLon } from '../geo/coordinate';
-import { simplifySegments } from '../geo/simplify';
+import { simplifyLine, simplifySegments } from '../geo/simplify';
 import { computeDistanceM } from '../geo/sphere';
 import type { Coordinate, LatLon } from '../geo/types';
 import { addElevation, createElevationTotals } from '../track/elevation-totals';
@@ -14,9 +14,11 @@ import type { RouteLine, RouteShape, RouteSummary } from './types';
 const CHUNK_COORDINATE_COUNT = 2500;
 /** Douglas-Peucker takes quadratic time on a regular zigzag. */
 const SIMPLIFICATION_COORDINATE_COUNT = 500;
-const MAX_OUTLINE_COORDINATE_COUNT = 4000;
+const MAX_OUTLINE_COORDINATE_COUNT = 5000;
 const OUTLINE_PROFILE_BUCKET_COUNT = 150;
 const MAX_THUMBNAIL_COORDINATE_COUNT = 150;
+/** Of the length of the route. A smaller deviation is far below one pixel of a thumbnail. */
+const THUMBNAIL_TOLERANCE_RATIO = 1 / 3000;
 const THUMBNAIL_PROFILE_BUCKET_COUNT = 40;
 
 async function visitCoordinates(
@@ -64,15 +66,16 @@ async function measureElevation(geometry: Coordinate[], distancesM: Float64Array
 function buildThumbnail(segments: Coordinate[][], profile: SeriesPoint[], lengthM: number): RouteShape {
   const profileBuilder = createSeriesBuilder(lengthM, THUMBNAIL_PROFILE_BUCKET_COUNT);
   for (const [distanceM, ele] of profile) profileBuilder.addValue(distanceM, ele);
+  const coarseSegments = segments.map((segment) => simplifyLine(segment, lengthM * THUMBNAIL_TOLERANCE_RATIO));
   return {
-    segments: simplifySegments(segments, MAX_THUMBNAIL_COORDINATE_COUNT + 2 * segments.length),
+    segments: simplifySegments(coarseSegments, MAX_THUMBNAIL_COORDINATE_COUNT + 2 * segments.length),
     profile: profileBuilder.buildSeries(),
   };
 }
 
-/** Reduces each chunk to twice its share of the outline first, so that no single step handles the whole line. */
+/** Reduces each chunk to its share of the outline, so that no single step handles the whole line. */
 async function simplifyInChunks(line: RouteLine, onProgress: ProgressCallback): Promise<Coordinate[][]> {
-  const retainedFraction = (2 * MAX_OUTLINE_COORDINATE_COUNT) / line.geometry.length;
+  const retainedFraction = MAX_OUTLINE_COORDINATE_COUNT / line.geometry.length;
   const segments: Coordinate[][] = [];
   let processedCount = 0;
   let reportedCount = 0;
@@ -88,7 +91,7 @@ async function simplifyInChunks(line: RouteLine, onProgress: ProgressCallback): 
     }
     segments.push(chunks.flat());
   }
-  return simplifySegments(segments, MAX_OUTLINE_COORDINATE_COUNT + 2 * segments.length);
+  return segments;
 }
 
 /** `segments` holds a subsequence of the objects of `geometry`. */

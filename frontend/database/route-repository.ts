@@ -37,12 +37,13 @@ export async function updateRouteState(
 }
 
 export function createRouteRepository({ runQuery }: Database) {
-  async function readGeometry(routeId: string): Promise<Coordinate[]> {
+  async function readGeometry(routeId: string, onChunk?: () => Promise<void>): Promise<Coordinate[]> {
     const geometry: Coordinate[] = [];
     for (let chunkIndex = 0; geometry.length === chunkIndex * CHUNK_COORDINATE_COUNT; chunkIndex++) {
       const isChunk = and(eq(routeChunks.routeId, routeId), eq(routeChunks.chunkIndex, chunkIndex));
       const [chunk] = await runQuery((connection) => connection.select().from(routeChunks).where(isChunk));
       geometry.push(...(chunk?.coordinates ?? []));
+      await onChunk?.();
     }
     return geometry;
   }
@@ -77,9 +78,9 @@ export function createRouteRepository({ runQuery }: Database) {
       const [row] = await runQuery((connection) => connection.select(columns).from(routes).where(isRoute));
       return row ?? null;
     },
-    async readRoute(routeId: string): Promise<Route | null> {
+    async readRoute(routeId: string, onChunk?: () => Promise<void>): Promise<Route | null> {
       // The row is read last: if it still exists, no deletion has cut the geometry short.
-      const geometry = await readGeometry(routeId);
+      const geometry = await readGeometry(routeId, onChunk);
       const { isReversed, segmentStartIndexes } = routes;
       const columns = { header: HEADER_COLUMNS, isReversed, segmentStartIndexes };
       const isRoute = matchRoutes([routeId], 'saved');

@@ -28,10 +28,9 @@ function computeFingerprint(points: FilePoint[], lengthM: number): string {
 
 /** Returns null unless the line is a recording: most points have a time, and it is after 1970. */
 function getRecordingStartMs({ kind, points }: FileLine): number | null {
-  const timesMs = points.flatMap(({ timeMs }) => timeMs ?? []);
-  const [startMs = 0] = timesMs;
-  const hasTimes = timesMs.length >= MIN_TIMED_FRACTION * points.length;
-  return kind === 'track' && hasTimes && startMs > 0 ? startMs : null;
+  const timedPoints = points.filter((point) => point.timeMs !== null);
+  const startMs = timedPoints[0]?.timeMs ?? 0;
+  return kind === 'track' && startMs > 0 && timedPoints.length >= MIN_TIMED_FRACTION * points.length ? startMs : null;
 }
 
 async function findActivityId(database: Database, startMs: number, pointCount: number): Promise<string | null> {
@@ -71,8 +70,8 @@ export async function buildImportPreview(
   const lines: PreviewLine[] = [];
   for (const [index, line] of fileLines.entries()) {
     const onLineProgress = scaleProgress(onProgress, index / fileLines.length, (index + 1) / fileLines.length);
-    await onLineProgress(0);
     const summary = await summarizeRoute(toRouteLine(line.points), onLineProgress);
+    await onLineProgress(1);
     const fingerprint = computeFingerprint(line.points, summary.lengthM);
     const startMs = getRecordingStartMs(line);
     lines.push({

@@ -43,7 +43,7 @@ export async function createRoutesController(
   }
 
   async function requireRoute(routeId: string): Promise<Route> {
-    const route = await repository.readRoute(routeId);
+    const route = await repository.readRoute(routeId, services.clock.yieldToEventLoop);
     if (!route) throw new UserError(t('routes.missing.title'));
     return route;
   }
@@ -105,7 +105,8 @@ export async function createRoutesController(
     store,
     listRoutes: repository.listRoutes,
     readRouteOverview: repository.readRouteOverview,
-    readRoute: repository.readRoute,
+    // Guidance reads a route while timers are frozen, so this must not wait for one.
+    readRoute: (routeId) => repository.readRoute(routeId),
     createRouteFromActivity,
     deleteRoute,
     exportRoute,

@@ -35,7 +35,7 @@ export function FollowButton({ routeId }: { routeId: string }) {
       <Dialog
         isOpen={coveredPercent !== null}
         icon="cloud-offline"
-        title={t(`routes.shortfall.${shortfall}`, { percent: coveredPercent })}
+        title={t(`routes.shortfall.${shortfall}`, { percent: coveredPercent ?? 0 })}
         message={t('routes.shortfall.message')}
         cancelLabel={t('routes.shortfall.cancel')}
         confirmButton={{ label: t('routes.shortfall.confirm'), onPress: followRoute }}
