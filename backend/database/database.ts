@@ -44,6 +44,8 @@ export function connectDatabase(url: string, { poolSize = 10, statementTimeoutMs
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
     query_timeout: statementTimeoutMs,
+    // The planner overestimates the search for typo corrections, and would spend longer compiling it than running it.
+    options: '-c jit=off',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

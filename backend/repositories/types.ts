@@ -6,7 +6,7 @@ export interface SessionCredentials {
   tokenHash: Buffer;
 }
 
-export interface TimedPosition extends LatLon {
+interface TimedPosition extends LatLon {
   timeMs: number;
 }
 

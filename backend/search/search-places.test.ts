@@ -62,8 +62,8 @@ it('ranks places of one name by population, with region and country', async () =
   expect((await findPlaces('Burgos'))[0]).toMatchObject({ region: expect.stringContaining('León'), country: 'Spain' });
 });
 
-it('prefers the region after a comma', async () => {
-  expect((await findPlaces('Paris, tex'))[0]).toMatchObject({ name: 'Paris', region: 'Texas' });
+it.each(['Paris, tex', 'Paris Texas'])('prefers the region in %j', async (query) => {
+  expect((await findPlaces(query))[0]).toMatchObject({ name: 'Paris', region: 'Texas' });
 });
 
 it('lists a village that is both bundled and imported once', async () => {

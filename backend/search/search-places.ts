@@ -9,6 +9,7 @@ const MAX_CANDIDATE_COUNT = 40;
 const MIN_TYPO_QUERY_LENGTH = 4;
 const MAX_TYPO_QUERY_LENGTH = 30;
 const DUPLICATE_RADIUS_M = 3000;
+const LAST_SPACE_PATTERN = / (?=\S+$)/;
 
 /** GeoNames and OpenStreetMap both list most villages. */
 function isSamePlace(first: Place, second: Place): boolean {
@@ -31,11 +32,14 @@ async function findCandidates(repository: PlaceRepository, name: string): Promis
   return [...matches, ...(await repository.findPlaces(listTypoCorrections(name), MAX_CANDIDATE_COUNT))];
 }
 
-/** `query` is the start of a name. A region or country after a comma moves its places to the top. */
+/** `query` is the start of a name. A region or country after a comma, or as the last word, ranks its places first. */
 export async function searchPlaces(repository: PlaceRepository, query: string): Promise<Place[]> {
   const [name = '', areaPrefix = ''] = query.split(',').map(normalizeSearchText);
   if (name.length < MIN_QUERY_LENGTH || name.length > MAX_QUERY_LENGTH) return [];
   const candidates = uniqWith(await findCandidates(repository, name), isSamePlace);
+  if (candidates.length === 0 && areaPrefix === '' && name.includes(' ')) {
+    return searchPlaces(repository, name.replace(LAST_SPACE_PATTERN, ','));
+  }
   const [placesInArea, otherPlaces] = partition(candidates, (place) => isInArea(place, areaPrefix));
   return [...placesInArea, ...otherPlaces].slice(0, MAX_PLACE_COUNT);
 }

@@ -5,5 +5,6 @@ export const lonSchema = z.number().min(-180).max(180);
 export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
 
 /** The body of every response with a status of 400 or more. */
-export const errorResponseSchema = z.object({ message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export interface ErrorResponse {
+  message: string;
+}

@@ -25,7 +25,7 @@ export interface OsmRelation extends OsmEntityBase {
   members: { type: OsmEntity['type']; ref: number; role: string }[];
 }
 
-export type OsmEntity = OsmNode | OsmWay | OsmRelation;
+type OsmEntity = OsmNode | OsmWay | OsmRelation;
 
 /** Calls `visitEntity` for every entity. Each call reads the data again. */
 export type EntityScanner = (visitEntity: (entity: OsmEntity) => void) => Promise<void>;

@@ -1,7 +1,7 @@
 /** Joins the ways of a route relation at shared nodes. Their order and direction in the relation are only hints. */
 import { sortBy } from 'es-toolkit';
 
-export interface MemberWay {
+interface MemberWay {
   nodeIds: readonly number[];
   /** True if only one direction of the route uses the way. */
   isOneDirectional: boolean;

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { HttpError, type HttpRequest } from '../../services/http-client';
 import type { FeatureContext } from '../feature-context';
 
-export interface BackendRequest extends Pick<HttpRequest, 'method' | 'signal'> {
+interface BackendRequest extends Pick<HttpRequest, 'method' | 'signal'> {
   path: string;
   token?: string;
   body?: object;
@@ -17,8 +17,6 @@ export class BackendError extends Error {
     this.status = status;
   }
 }
-
-export type BackendClient = ReturnType<typeof createBackendClient>;
 
 /** A Wi-Fi login page can answer with status 200, so only a body that matches `schema` counts as success. */
 function parseBody<Schema extends z.ZodType>(body: Uint8Array, schema: Schema): z.infer<Schema> {

@@ -103,6 +103,15 @@ describe('sending', () => {
     });
   });
 
+  it('continues after a recording is discarded', async () => {
+    await startSharing();
+    await app.runtime.recording.startRecording();
+    await advanceSeconds(30);
+    await app.runtime.recording.discardRecording();
+    await advanceSeconds(30);
+    expect(listSends()).toHaveLength(3);
+  });
+
   it('continues after a restart', async () => {
     const { id } = await startSharing();
     await app.restartProcess();
@@ -177,6 +186,14 @@ describe('ending', () => {
     await advanceSeconds(30);
     expect(getState()).toMatchObject({ session: null, hasEnded: true });
     expect(getToastMessage()).toBe('Sharing ended');
+  });
+
+  it('notifies if the session ends with the screen off', async () => {
+    await startSharing();
+    app.standIns.appLifecycle.store.setState({ isForeground: false });
+    app.backend.clock.advanceSeconds(3600);
+    await advanceSeconds(31);
+    expect(app.standIns.notifier.store.getState().shown).toMatchObject([{ title: 'Sharing ended' }]);
   });
 
   it('notifies 10 minutes before the end', async () => {

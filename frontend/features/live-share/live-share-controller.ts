@@ -22,8 +22,6 @@ interface LiveShareDependencies {
   alerts: AlertsController;
 }
 
-export type LiveShareController = Awaited<ReturnType<typeof createLiveShareController>>;
-
 function throwStartError(error: unknown): never {
   if (!(error instanceof BackendError)) throw error;
   throw new UserError(t(error.status === null ? 'liveShare.needsConnection' : 'liveShare.serverProblem'));
@@ -36,7 +34,7 @@ function logStorageFailure(error: unknown): null {
 }
 
 export async function createLiveShareController(context: FeatureContext, { location, alerts }: LiveShareDependencies) {
-  const { services, scheduler, toasts } = context;
+  const { services, deviceStore, scheduler, toasts } = context;
   const api = createLiveShareApi(context);
   const storage = createSessionStorage(context);
   const throttle = createRequestThrottle(context);
@@ -88,6 +86,13 @@ export async function createLiveShareController(context: FeatureContext, { locat
     store.setState({ hasEnded: true });
     toasts.showToast({ message: t('liveShare.ended.title'), kind: 'info' });
     await removeSession();
+    if (deviceStore.getState().isForeground) return;
+    await alerts.scheduleNotification({
+      id: END_NOTIFICATION_ID,
+      timeMs: services.clock.getNowMs() + 1000,
+      title: t('liveShare.ended.title'),
+      body: t('liveShare.ended.message'),
+    });
   }
 
   /** Resolves to whether the server has erased the position. Otherwise the deletion is retried. */

@@ -21,8 +21,6 @@ const GATEWAY_STATUSES = [502, 503, 504];
 
 export type SearchProblem = 'needsConnection' | 'serverProblem' | 'unavailable';
 
-export type RouteSearchController = Awaited<ReturnType<typeof createRouteSearchController>>;
-
 export function classifySearchError(error: unknown): SearchProblem {
   const isUnreachable =
     error instanceof BackendError && (error.status === null || GATEWAY_STATUSES.includes(error.status));
