@@ -80,6 +80,7 @@ export function encodePoint(point: TrackPoint, timeOriginMs: number): PointRow {
   ];
 }
 
+/** One object literal, not a spread of `decodeSample`: this runs for every point that is read. */
 export function decodePoint(row: PointRow, timeOriginMs: number): TrackPoint {
   return {
     segmentIndex: row[0],

@@ -53,6 +53,11 @@ describe('speed', () => {
     expect(computeStatistics([createPoint(0, 0), createPoint(1000, 300)]).avgSpeed).toBeCloseTo(0.3);
   });
 
+  it('averages the wheel speed on an indoor trainer', () => {
+    const samples = [createSample(0, { speedSensor: 6 }), createSample(1, { speedSensor: 10 })];
+    expect(computeStatistics(samples)).toMatchObject({ avgSpeed: 8, maxSpeed: 10 });
+  });
+
   it('takes the maximum from reported speeds, not from a jump in position', () => {
     const points = [createPoint(0, 0, { rawSpeedMps: 1 }), createPoint(1, 20, { rawSpeedMps: 3 })];
     expect(computeStatistics(points).maxSpeed).toBe(3);

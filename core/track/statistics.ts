@@ -35,6 +35,7 @@ export interface StatisticsAccumulator extends ElevationTotals {
   hr: SensorTotals;
   cadence: SensorTotals;
   powerW: SensorTotals;
+  speedSensor: SensorTotals;
   lastSegment: SegmentSpan | null;
   lastPoint: TrackPoint | null;
 }
@@ -55,6 +56,7 @@ export function createStatisticsAccumulator(): StatisticsAccumulator {
     hr: EMPTY_SENSOR_TOTALS,
     cadence: EMPTY_SENSOR_TOTALS,
     powerW: EMPTY_SENSOR_TOTALS,
+    speedSensor: EMPTY_SENSOR_TOTALS,
     lastSegment: null,
     lastPoint: null,
   };
@@ -117,6 +119,7 @@ export function addSample(accumulator: StatisticsAccumulator, sample: SensorSamp
   accumulator.hr = addSensorValue(accumulator.hr, sample.hr);
   accumulator.cadence = addSensorValue(accumulator.cadence, sample.cadence);
   accumulator.powerW = addSensorValue(accumulator.powerW, sample.powerW);
+  accumulator.speedSensor = addSensorValue(accumulator.speedSensor, sample.speedSensor);
   accumulator.maxReportedSpeed = Math.max(accumulator.maxReportedSpeed, sample.speedSensor ?? 0);
   addTime(accumulator, sample);
   accumulator.sampleCount++;
@@ -147,6 +150,8 @@ function computeMean({ sum, count }: SensorTotals): number | null {
 export function getStatistics(accumulator: StatisticsAccumulator): ActivityStatistics {
   const { pointCount, distanceM, movingDistanceM, movingTimeMs, ascentM, descentM, minEle, maxEle } = accumulator;
   const durationMs = getDurationMs(accumulator);
+  // On an indoor trainer, only the wheel moves.
+  const indoorSpeed = movingTimeMs === 0 ? computeMean(accumulator.speedSensor) : null;
   return {
     pointCount,
     distanceM,
@@ -156,7 +161,7 @@ export function getStatistics(accumulator: StatisticsAccumulator): ActivityStati
     descentM,
     minEle,
     maxEle,
-    avgSpeed: computeAverageSpeed({ distanceM, durationMs, movingDistanceM, movingTimeMs }),
+    avgSpeed: indoorSpeed ?? computeAverageSpeed({ distanceM, durationMs, movingDistanceM, movingTimeMs }),
     maxSpeed: accumulator.maxReportedSpeed || accumulator.maxDerivedSpeed,
     avgHr: computeMean(accumulator.hr),
     maxHr: accumulator.hr.maximum,

@@ -38,6 +38,12 @@ describe('series', () => {
     ]);
   });
 
+  it('averages steady noise, and still reaches its extremes', () => {
+    const values = buildSummary(createRun(10_000, (timeS) => (timeS % 2 ? 100 : 160))).series.hr.map(([, hr]) => hr);
+    expect(values.filter((hr) => Math.abs(hr - 130) < 1).length).toBeGreaterThan(90);
+    expect([Math.min(...values), Math.max(...values)]).toEqual([100, 160]);
+  });
+
   it('has a gap where the sensor wrote nulls', () => {
     const { series } = buildSummary(createRun(1000, (timeS) => (timeS > 400 && timeS < 600 ? null : 130)));
     expect([500, 1000, 1500].map((x) => interpolateSeries(series.hr, x))).toEqual([130, null, 130]);

@@ -36,12 +36,9 @@ function compareMaxima({ file, reference }: Entry, statistics: ActivityStatistic
     const values = statistics.flatMap((activityStatistics) => activityStatistics[name] ?? []);
     return values.length > 0 ? Math.max(...values) : null;
   });
-  // A heart rate of 0 is no reading.
-  const expected = JSON.stringify([
-    reference.hr?.max || null,
-    reference.cadence?.max ?? null,
-    reference.power?.max ?? null,
-  ]);
+  // A heart rate of 0 is no reading. The app shows whole numbers, and some files have a fractional cadence.
+  const expectedMaxima = [reference.hr?.max || undefined, reference.cadence?.max, reference.power?.max];
+  const expected = JSON.stringify(expectedMaxima.map((value) => (value === undefined ? null : Math.round(value))));
   const actual = JSON.stringify(actualMaxima);
   const isMatch = statistics.length > 0 && actual === expected;
   return {

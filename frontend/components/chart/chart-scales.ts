@@ -37,14 +37,15 @@ export function computeYDomain(series: readonly SeriesPoint[], minSpan: number, 
   const centeredStart = minimum - (span - (maximum - minimum)) / 2;
   const start = minimum >= 0 ? Math.max(0, centeredStart) : centeredStart;
   if (!axis) return [start, start + span];
-  const displayedScale = scaleLinear([start / axis.unitSize, (start + span) / axis.unitSize], [0, 1]).nice(4);
+  const displayedScale = scaleLinear([start / axis.unitSize, (start + span) / axis.unitSize], [0, 1]).nice(6);
   return [displayedScale.invert(0) * axis.unitSize, displayedScale.invert(1) * axis.unitSize];
 }
 
-/** Both ends of the domain, and its middle if `plotHeight` has room for it. */
+/** Both ends of the domain, and its middle if that is a whole number and `plotHeight` has room for it. */
 export function listYTicks([minimum, maximum]: Domain, { unitSize }: ChartAxis, plotHeight: number): Tick[] {
-  const values =
-    plotHeight >= 2 * MIN_Y_TICK_SPACING ? [minimum, (minimum + maximum) / 2, maximum] : [minimum, maximum];
+  const middle = (minimum + maximum) / 2;
+  const hasMiddle = plotHeight >= 2 * MIN_Y_TICK_SPACING && !formatTick(middle / unitSize).includes('.');
+  const values = hasMiddle ? [minimum, middle, maximum] : [minimum, maximum];
   return values.map((value) => ({ value, label: formatTick(value / unitSize) }));
 }
 

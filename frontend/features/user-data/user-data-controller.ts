@@ -23,10 +23,7 @@ class CancellationError extends Error {}
 
 export type UserDataController = Awaited<ReturnType<typeof createUserDataController>>;
 
-export async function createUserDataController(
-  featureContext: FeatureContext,
-  dependencies: UserDataDependencies & { uploads?: unknown },
-) {
+export async function createUserDataController(featureContext: FeatureContext, dependencies: UserDataDependencies) {
   const context = { ...featureContext, ...dependencies };
   const { services, toasts, mapSources } = context;
   const store = createStore(() => IDLE_STATE);

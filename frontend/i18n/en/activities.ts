@@ -60,7 +60,7 @@ export const activities = {
     scrubber: 'Position on the charts',
     title: 'Along the way',
     position: '{{distance}}, after {{duration}}',
-    shortNames: { elevation: 'Height', speed: 'Speed', hr: 'HR', cadence: 'Cadence', power: 'Power' },
+    shortNames: { elevation: 'Elev.', speed: 'Speed', hr: 'HR', cadence: 'Cadence', power: 'Power' },
     selector: 'Chart',
     hint: 'Drag across the charts to explore',
     average: 'avg',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AreaChart } from '../../components/chart/AreaChart';
-import { Y_AXIS_WIDTH } from '../../components/chart/chart-scales';
+import { X_AXIS_HEIGHT, Y_AXIS_WIDTH } from '../../components/chart/chart-scales';
 import { ChartScrubber, createSliderProps } from '../../components/chart/ChartScrubber';
 import { Column, Row } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
@@ -59,7 +59,7 @@ function SeriesChart({ activity, name, cursorX, hasXAxis }: SeriesChartProps) {
       <AreaChart
         {...chartProps}
         series={series}
-        height={hasXAxis ? 90 : 70}
+        height={(name === 'elevation' ? 88 : 70) + (hasXAxis ? X_AXIS_HEIGHT : 0)}
         summary={t('activities.charts.summary', {
           name: title,
           minimum: formatValue(minimum).text,

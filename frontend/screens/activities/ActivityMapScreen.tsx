@@ -25,6 +25,9 @@ import { useChartCursor } from './useChartCursor';
 const TOLERANCE_RATIO = 1 / 50_000;
 const MIN_TOLERANCE_M = 1;
 
+/** With more charts, their selector has room only for short names. */
+const MAX_FULL_NAME_COUNT = 3;
+
 /** The summary's coarse line at once, then one that holds up when the user zooms in. */
 function useDetailedSegments({ id, statistics, summary }: ActivityDetail) {
   const { activities } = useRuntime();
@@ -65,7 +68,14 @@ function MapContent({ activity }: { activity: ActivityDetail }) {
         {chartNames.length > 1 && (
           <SegmentedControl
             label={t('activities.charts.selector')}
-            options={chartNames.map((name) => ({ value: name, label: t(`activities.charts.shortNames.${name}`) }))}
+            options={chartNames.map((name) => ({
+              value: name,
+              label: t(
+                chartNames.length > MAX_FULL_NAME_COUNT
+                  ? `activities.charts.shortNames.${name}`
+                  : `activities.charts.${name}`,
+              ),
+            }))}
             selectedValue={chartName}
             onSelect={setChartName}
           />

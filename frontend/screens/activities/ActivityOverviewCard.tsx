@@ -42,7 +42,7 @@ function TrackPicture({ activity: { id: activityId, type, summary }, cursor }: O
   }
   return (
     <ActivityMap segments={summary.segments} cursor={cursor} isInteractive={false} style={styles.map}>
-      <Column gap="sm" style={styles.mapButtons}>
+      <Column justify="space-between" style={styles.mapButtons}>
         <RoundButton
           variant="floating"
           icon="expand-outline"
@@ -102,7 +102,7 @@ export function ActivityOverviewCard({ activity, cursor }: OverviewProps) {
 const styles = StyleSheet.create({
   map: { height: 220 },
   placeholder: { height: 130 },
-  mapButtons: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  mapButtons: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, right: spacing.sm },
   typePill: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: { paddingVertical: 10, paddingLeft: 15, paddingRight: 11 },
 });

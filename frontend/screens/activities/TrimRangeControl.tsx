@@ -33,11 +33,11 @@ interface TrimRangeControlProps {
   onChange(range: TimeRange): void;
 }
 
-/** Speed shows where a drive begins. An activity without GPS has its first sensor series, which runs against time. */
+/** Speed shows where a drive begins. A stationary activity shows its first series, which runs against time. */
 function selectChart(activity: ActivityDetail) {
   const { speedByTime, series, axis } = activity.summary;
   const [name] = listChartNames(activity);
-  if (speedByTime.length === 0 && axis === 'time' && name) return { name, series: series[name] };
+  if (!speedByTime.some(([, speed]) => speed) && axis === 'time' && name) return { name, series: series[name] };
   return { name: 'speed' as const, series: speedByTime };
 }
 

@@ -75,9 +75,9 @@ export function getChartDefinition(
   }
 }
 
-/** The quantities that have enough values for a line. */
+/** The quantities that have enough values for a line, and not only zeros. */
 export function listChartNames({ summary }: ActivityDetail): SeriesName[] {
-  return SERIES_NAMES.filter((name) => summary.series[name].length > 1);
+  return SERIES_NAMES.filter((name) => summary.series[name].length > 1 && summary.series[name].some(([, y]) => y));
 }
 
 export function getMaxX({ summary, statistics }: ActivityDetail): number {
