@@ -18,8 +18,8 @@ const PLACEHOLDER_ALIASES: [pattern: RegExp, replacement: string][] = [
 const URL_PATTERN = /^(https?):\/\/([a-z0-9.-]+)(?::\d{1,5})?[/?][^\s#\\]*$/i;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 
-export function fillUrlTemplate(urlTemplate: string, tile: TileAddress): string {
-  return urlTemplate.replace(/\{([zxy])\}/g, (_match, name: keyof TileAddress) => String(tile[name]));
+export function fillUrlTemplate(urlTemplate: string, { z, x, y }: TileAddress): string {
+  return urlTemplate.replace(/\{z\}/g, `${z}`).replace(/\{x\}/g, `${x}`).replace(/\{y\}/g, `${y}`);
 }
 
 /** Converts the notations of other map tools, and an address copied from a browser, to `{z}`, `{x}` and `{y}`. */

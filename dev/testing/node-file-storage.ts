@@ -10,7 +10,8 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
 
   function prepareDestination(storagePath: StoragePath): string {
     const filePath = resolvePath(storagePath);
-    fs.mkdirSync(path.dirname(filePath), { recursive: true });
+    const directory = path.dirname(filePath);
+    if (!fs.existsSync(directory)) fs.mkdirSync(directory, { recursive: true });
     return filePath;
   }
 

@@ -68,6 +68,7 @@ test('packs', async ({ page, phone, panel }) => {
   await expect(getPackRow(phone, LONG_NAME)).toContainText('Not finished');
   await panel.selectOption('Network', 'Hanging');
   await startAreaDownload(phone, 'Grey Crag', 15);
+  await expect(phone.getByText('didn’t finish downloading')).toBeHidden();
   await scrollToTop(phone.getByText(/BKG.*CyclOSM/));
   await captureState(phone, 'layers-packs', { isDense: true });
   await panel.selectOption('Network', 'Airplane mode');

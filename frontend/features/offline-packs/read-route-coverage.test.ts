@@ -4,6 +4,7 @@ import {
   getTileCenter,
   ORIGIN_TILE,
   sendTile,
+  setEntitlement,
   startPackTestApp,
 } from '../../../dev/testing/pack-test-app';
 import type { TestApp } from '../../../dev/testing/test-app';

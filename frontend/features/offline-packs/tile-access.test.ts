@@ -5,6 +5,7 @@ import {
   getTileCenter,
   listTilePaths,
   ORIGIN_TILE,
+  setEntitlement,
   startPackTestApp,
 } from '../../../dev/testing/pack-test-app';
 import { createTestTileImage } from '../../../dev/testing/test-tile-image';

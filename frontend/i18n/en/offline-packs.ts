@@ -59,7 +59,7 @@ export const offlinePacks = {
     outsideCoverage: '{{source}} doesn’t cover this area. Choose another map style.',
     zoomUnavailable: '{{source}} only goes up to zoom {{zoom}} here. Lower the zoom range or choose another map style.',
     tooManyTiles: 'Over the limit of {{limit}} tiles. Choose a smaller area or lower the highest zoom.',
-    notEnoughSpace: 'Not enough free space. Choose a smaller area, lower the highest zoom or free some storage.',
+    notEnoughSpace: 'Not enough free space ({{reserve}} is kept for tracks). Choose a smaller area or a lower zoom.',
   },
   download: {
     instruction: 'Drag the corners to choose an area',
