@@ -24,6 +24,11 @@ it('thins points to intervalS although fix times jitter', () => {
   expect(filterFixes(fixes, 2).map(({ timeMs }) => timeMs)).toEqual([0, 1980, 3950]);
 });
 
+it('also emits a fix that sets a new maximum speed', () => {
+  const fixes = [3, 2, 9, 4].map((speedMps, timeS) => createFix(ORIGIN, timeS * 1000, { speedMps }));
+  expect(filterFixes(fixes, 30).map(({ rawSpeedMps }) => rawSpeedMps)).toEqual([3, 9, 4]);
+});
+
 it('keeps the raw values beside a held position', () => {
   const rawPosition = toPosition([3, 4]);
   const fixes = [createFix(ORIGIN, 0, { ele: 100 }), createFix(rawPosition, 1000, { ele: 104, speedMps: 0.2 })];

@@ -18,6 +18,7 @@ export function createSegmentBuilder(
   let segmentIndex = firstSegmentIndex;
   let latestPoint: TrackPoint | null = null;
   let lastPointTimeMs = -Infinity;
+  let maxSpeedMps = 0;
   let lastSampleTimeMs = -Infinity;
 
   /** A sample without values makes the duration independent of when fixes arrive. */
@@ -30,7 +31,7 @@ export function createSegmentBuilder(
     return { ...sensorValues, ...rawValues, lat, lon, ele, segmentIndex, timeMs: raw.timeMs, accuracyM: raw.accuracyM };
   }
 
-  /** Every fix feeds the filter; `intervalS` thins only the emitted points. Returns null if `fix` is dropped. */
+  /** Filters every fix, and emits one per `intervalS` and each new top speed. Returns null if `fix` is dropped. */
   function addFix(fix: Fix, sensorValues: SensorValues, intervalS: number): SmoothedFix | null {
     const keptFix = fix.timeMs >= startMs ? filter.filterFix(fix) : null;
     if (!keptFix) return null;
@@ -39,7 +40,9 @@ export function createSegmentBuilder(
       segmentIndex++;
     }
     latestPoint = buildPoint(keptFix, sensorValues);
-    if (keptFix.isRelocated || fix.timeMs - lastPointTimeMs >= intervalS * 1000 - INTERVAL_TOLERANCE_MS) {
+    const isDue = fix.timeMs - lastPointTimeMs >= intervalS * 1000 - INTERVAL_TOLERANCE_MS;
+    if (isDue || keptFix.isRelocated || (fix.speedMps ?? 0) > maxSpeedMps) {
+      maxSpeedMps = Math.max(maxSpeedMps, fix.speedMps ?? 0);
       lastPointTimeMs = fix.timeMs;
       emitRecord(latestPoint);
     }

@@ -1,7 +1,9 @@
-import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import type { Fix } from '@tarnway/core/track/types';
+import { readPickedFile } from '@tarnway/frontend/features/file-import/read-picked-file';
+import '@tarnway/frontend/i18n/setup';
 import { csvParse } from 'd3-dsv';
 import { z } from 'zod';
+import { createMemoryFile } from '../stand-ins/fake-file-picker';
 
 /** Track files carry no accuracy. */
 const ASSUMED_ACCURACY_M = 5;
@@ -38,8 +40,8 @@ function parseCsvFixes(text: string): Fix[] {
   });
 }
 
-async function readTrackSegments(bytes: Uint8Array): Promise<Fix[][]> {
-  const { lines } = await readTrackFile(bytes);
+async function readTrackSegments(fileName: string, bytes: Uint8Array): Promise<Fix[][]> {
+  const { lines } = await readPickedFile(createMemoryFile(fileName, bytes));
   return lines
     .filter(({ kind }) => kind === 'track')
     .flatMap(({ points }) => {
@@ -56,7 +58,7 @@ async function readTrackSegments(bytes: Uint8Array): Promise<Fix[][]> {
 /** Reads a track file, or a CSV of `time,lat,lon,ele,accuracyM,speedMps`, as one array of fixes per segment. */
 export async function readFixFile(fileName: string, bytes: Uint8Array): Promise<Fix[][]> {
   const isCsv = fileName.toLowerCase().endsWith('.csv');
-  const segments = isCsv ? [parseCsvFixes(new TextDecoder().decode(bytes))] : await readTrackSegments(bytes);
+  const segments = isCsv ? [parseCsvFixes(new TextDecoder().decode(bytes))] : await readTrackSegments(fileName, bytes);
   if (segments.flat().length === 0) throw new Error(`file ${fileName} has no track point with a time`);
   return segments;
 }

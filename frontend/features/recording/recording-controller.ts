@@ -47,6 +47,8 @@ export async function createRecordingController(featureContext: FeatureContext, 
   async function startRecording(): Promise<boolean> {
     if (session) return true;
     if (!(await location.requestPermission())) return false;
+    // Android cannot start location updates behind a system prompt, so every prompt comes first.
+    await alerts.requestNotificationPermission();
     await enqueueCommand(async () => {
       if (session) return;
       const fields = { id: services.generateId(), startedAtMs: services.clock.getNowMs() };
@@ -54,7 +56,6 @@ export async function createRecordingController(featureContext: FeatureContext, 
       session = await openRecordingSession(context, checkpoint, activity);
       await session.resumeSession();
     });
-    await alerts.requestNotificationPermission();
     return true;
   }
 

@@ -10,7 +10,7 @@ export function createSplitAnnouncer({ store, settings, alerts }: RecordingConte
     const { longUnitM } = UNIT_SYSTEMS[settings.store.getState().units];
     const end = getTotals();
     const splitNumber = Math.floor(end.distanceM / longUnitM);
-    if (splitNumber === Math.floor(start.distanceM / longUnitM)) return;
+    if (splitNumber <= Math.floor(start.distanceM / longUnitM)) return;
     // Points do not fall on the split marks, so the time is scaled to one whole unit.
     const durationS = ((end.durationS - start.durationS) * longUnitM) / (end.distanceM - start.distanceM);
     start = end;
