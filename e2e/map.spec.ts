@@ -23,6 +23,7 @@ test('opens on the position, with tiles, attribution and a scale bar', async ({ 
 
 test('the scale bar uses imperial units', async ({ phone }) => {
   await openTab(phone, 'Settings');
+  await tapButton(phone, /^Units/);
   await phone.getByRole('radio', { name: 'Imperial' }).click();
   await openTab(phone, 'Map');
 
@@ -83,7 +84,7 @@ test('shows the blank grid and the offline bar in airplane mode', async ({ phone
 
   await panel.selectOption('Network', 'Airplane mode');
 
-  await expect(getVisibleText(phone, 'Offline · downloaded maps only')).toBeVisible();
+  await expect(getVisibleText(phone, 'Offline')).toBeVisible();
   await expect(getTiles(phone, 'online')).toHaveCount(0);
 });
 

@@ -7,7 +7,7 @@ import { startRecording } from '../support/recording';
 import { followRoute, importRoute, toRouteFixture } from '../support/routes';
 import { captureState } from './capture-state';
 
-test('home map', async ({ phone, panel, page }) => {
+test('home map', async ({ phone, panel }) => {
   await captureState(phone, 'map-home', { isDense: true });
   await panel.selectOption('Network', 'Airplane mode');
   await captureState(phone, 'map-offline');
@@ -25,10 +25,9 @@ test('home map', async ({ phone, panel, page }) => {
   await panel.advanceSeconds(15);
   await panel.selectOption('Network', 'Airplane mode');
   await captureState(phone, 'map-banners', { isDense: true });
+});
 
-  await panel.selectOption('Network', 'Online');
-  await setGpsOffset(panel, 0);
-  await panel.advanceSeconds(15);
+test('a build without a map key', async ({ phone, panel, page }) => {
   await panel.setChecked('Has a map key', false);
   await restartApp(page);
   await captureState(phone, 'map-no-key', { isDense: true });

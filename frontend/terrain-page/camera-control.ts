@@ -8,9 +8,9 @@ import { emitEvent } from './bridge';
 import { createDotMarker } from './overlays';
 
 const ORBIT_STEP_DEG = 45;
-const LOW_PITCH_DEG = 35;
-const DEFAULT_PITCH_DEG = 66;
-export const MAX_PITCH_DEG = 78;
+const LOW_PITCH_DEG = 30;
+const DEFAULT_PITCH_DEG = 58;
+export const MAX_PITCH_DEG = 75;
 
 /** The world is 512 points wide at zoom 0 in maplibre-gl, and 256 in the app. */
 export function toCameraOptions({ center, zoom }: MapCamera, bearing = 0) {

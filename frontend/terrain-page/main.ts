@@ -46,7 +46,7 @@ async function startViewer({ camera, elevation }: StartCommand): Promise<Command
       case 'stopFlight':
         return cameraControl.stopFlight();
       case 'resolveTile':
-        return resolveTile(command.requestId, command.base64);
+        return resolveTile(map, command.requestId, command.base64);
     }
   };
 }

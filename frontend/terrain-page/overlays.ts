@@ -1,6 +1,6 @@
-import type { Map as MapLibreMap, GeoJSONSource } from 'maplibre-gl';
-import { Marker } from 'maplibre-gl';
+import { normalizeSignedDeg } from '@tarnway/core/geo/angle';
 import type { LatLon } from '@tarnway/core/geo/types';
+import { Marker, type GeoJSONSource, type Map as MapLibreMap } from 'maplibre-gl';
 import type { MapLine } from '../services/map-view';
 import type { TerrainPin } from '../services/terrain-view';
 import { mapColors } from '../styles/theme';
@@ -19,8 +19,12 @@ export function createDotMarker(color: string, label = ''): Marker {
   return new Marker({ element, opacityWhenCovered: '0.45', subpixelPositioning: true });
 }
 
-function toFeature({ coordinates, color }: MapLine): GeoJSON.Feature {
-  const geometry: GeoJSON.LineString = { type: 'LineString', coordinates: coordinates.map(([lon, lat]) => [lon, lat]) };
+/** Longitudes are unwrapped around `centerLon`, so that a line can cross the antimeridian. */
+function toFeature({ coordinates, color }: MapLine, centerLon: number): GeoJSON.Feature {
+  const geometry: GeoJSON.LineString = {
+    type: 'LineString',
+    coordinates: coordinates.map(([lon, lat]) => [centerLon + normalizeSignedDeg(lon - centerLon), lat]),
+  };
   return { type: 'Feature', geometry, properties: { color } };
 }
 
@@ -35,7 +39,7 @@ export function createOverlays(map: MapLibreMap) {
       lines = lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
       map
         .getSource<GeoJSONSource>(LINES_SOURCE_ID)
-        ?.setData({ type: 'FeatureCollection', features: lines.map(toFeature) });
+        ?.setData({ type: 'FeatureCollection', features: lines.map((line) => toFeature(line, map.getCenter().lng)) });
     },
     setPins(pins: readonly TerrainPin[]): void {
       pinMarkers.forEach((marker) => marker.remove());

@@ -10,7 +10,7 @@ export const map = {
   position: 'Your position',
   stalePosition: 'Your last known position',
   scale: 'Scale: {{length}}',
-  offline: 'Offline · downloaded maps only',
+  offline: 'Offline',
   unavailable: {
     title: 'No map in this build',
     message: 'It has no Android map key. Recording and route alerts still work.',

@@ -34,7 +34,7 @@ export const subscription = {
   },
   lapse: {
     title: 'Your subscription has ended',
-    message: 'The map uses a free style. Featured downloads stay on this phone, locked.',
+    message: 'Showing a free map. Featured downloads are kept, locked.',
     renew: 'Renew',
   },
 } as const;

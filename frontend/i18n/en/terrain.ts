@@ -1,7 +1,7 @@
 export const terrain = {
   title: '3D view',
   viewLabel: 'Terrain in 3D',
-  hint: 'Drag to move. Use two fingers to turn and tilt.',
+  hint: 'Drag to move, twist to turn',
   loading: 'Building the terrain…',
   orbitLeft: 'Orbit left',
   orbitRight: 'Orbit right',

@@ -71,11 +71,13 @@ export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
           <GuidanceBanners />
           <RecordingBanners />
           <LapseNotice />
-          <OfflineBar isFloating message={t('map.offline')} />
         </View>
       </ScrollView>
-      <View style={[styles.freeArea, isPanelExpanded && styles.attributionArea]}>
-        <View style={styles.badge}>{!isPanelExpanded && <LiveShareBadge />}</View>
+      <View style={styles.freeArea}>
+        <View style={styles.badges}>
+          {!isPanelExpanded && <OfflineBar isFloating message={t('map.offline')} />}
+          {!isPanelExpanded && <LiveShareBadge />}
+        </View>
         <View style={styles.buttonColumn}>
           {hasColumn && <ShortcutButtons />}
           {hasColumn && <View style={styles.spacer} />}
@@ -94,7 +96,17 @@ const styles = StyleSheet.create({
   bannerScroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   banners: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   freeArea: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  attributionArea: { minHeight: spacing.sm },
-  badge: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+
+  // The padding is the height of the scale bar and the attribution.
+  badges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    alignContent: 'flex-start',
+    gap: spacing.sm,
+    paddingBottom: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
   buttonColumn: { justifyContent: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -16,8 +16,7 @@ import { MapScreen } from './MapScreen';
 let mockElementCount = 0;
 
 jest.mock('react-native-maps', () => require('@tarnway/dev/testing/react-native-maps-mock'));
-// Under Jest, this module mistakes Expo's UTF-8 TextDecoder for the complete one of Node.
-jest.mock('@exodus/bytes/utf16.js', () => ({}));
+
 // Every component that renders creates elements, so their count measures the rendering of the whole screen.
 jest.mock('react/jsx-runtime', () => {
   const jsxRuntime = jest.requireActual('react/jsx-runtime');
@@ -51,6 +50,8 @@ async function renderMapScreen(configuration = {}) {
   );
   const [mapContainer] = screen.UNSAFE_getByType(AppMap).children;
   await act(async () => mapContainer.props.onLayout({ nativeEvent: { layout: { width: 390, height: 600 } } }));
+  // Lets the first queries of the overlays finish.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
   return app;
 }
 

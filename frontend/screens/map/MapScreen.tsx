@@ -10,7 +10,7 @@ import { MapControls } from './MapControls';
 import { usePanelExpansion } from './usePanelExpansion';
 
 /** Below the status bar. A panel that needs more than the rest of the screen scrolls. */
-const MIN_MAP_HEIGHTS = { collapsed: 210, expanded: 120 };
+const MIN_MAP_HEIGHTS = { collapsed: 210, expanded: 148 };
 
 export function MapScreen() {
   const { guidance, recording } = useRuntime();

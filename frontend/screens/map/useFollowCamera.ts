@@ -4,13 +4,12 @@ import { useSetting } from '../../hooks/useSetting';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import type { MapViewHandle } from '../../services/map-view';
 
-/** Following that starts below `MIN_FOLLOW_ZOOM` zooms in to `FOLLOW_ZOOM`. */
-const MIN_FOLLOW_ZOOM = 13;
-const FOLLOW_ZOOM = 14;
+/** When follow mode starts, a map that is farther out zooms in to this. */
+const FOLLOW_ZOOMS = { default: 14, guidance: 15 };
 
 /** Keeps the map centered on the user while follow mode is on, and in course-up mode turns it with the course. */
 export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapReady: boolean): void {
-  const { location, mapViewport } = useRuntime();
+  const { guidance, location, mapViewport } = useRuntime();
   const [orientation] = useSetting('mapOrientation');
   const isFollowing = useStoreValue(mapViewport.store, (state) => state.isFollowing);
   const { fix, courseDeg } = useStoreValue(location.store, (state) => ({
@@ -30,11 +29,12 @@ export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapRe
       hasCenteredRef.current = false;
       return;
     }
-    const needsZoom = !hasCenteredRef.current && mapViewport.store.getState().camera.zoom < MIN_FOLLOW_ZOOM;
+    const zoom = FOLLOW_ZOOMS[guidance.store.getState().status === 'idle' ? 'default' : 'guidance'];
+    const needsZoom = !hasCenteredRef.current && Math.round(mapViewport.store.getState().camera.zoom) < zoom;
     hasCenteredRef.current = true;
     const headingDeg = orientation === 'courseUp' && !needsZoom ? (courseDeg ?? 0) : 0;
     const center = { lat: fix.lat, lon: fix.lon };
-    mapRef.current?.moveCamera(needsZoom ? { center, zoom: FOLLOW_ZOOM } : { center, headingDeg });
+    mapRef.current?.moveCamera(needsZoom ? { center, zoom } : { center, headingDeg });
     mapViewport.setHeading(headingDeg);
   }, [mapRef, mapViewport, isMapReady, isFollowing, fix, courseDeg, orientation]);
 }

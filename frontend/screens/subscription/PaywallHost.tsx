@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +36,7 @@ function Paywall() {
   const { subscription } = useRuntime();
   return (
     <>
+      <StatusBar style="dark" />
       <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.picture, { minHeight: insets.top + 96 }]}>
           <Image aria-hidden source={terrainPicture} resizeMode="cover" style={styles.image} />
