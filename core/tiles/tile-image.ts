@@ -6,6 +6,7 @@ export const MAX_TILE_BYTE_COUNT = 4_000_000;
 
 type TileImageFormat = 'png' | 'jpeg' | 'webp';
 
+const HEADER_BYTE_COUNT = 64;
 const PNG_SIGNATURE_BYTE_COUNT = 8;
 /** Length, type and checksum. */
 const PNG_CHUNK_OVERHEAD = 12;
@@ -38,7 +39,9 @@ const COMPLETENESS_CHECKS = { png: isCompletePng, jpeg: isCompleteJpeg, webp: is
 /** Returns null for a truncated image and for any other content, such as an error page. Decodes no pixels. */
 export function detectTileFormat(bytes: Uint8Array): TileImageFormat | null {
   if (bytes.length > MAX_TILE_BYTE_COUNT) return null;
-  const format = imageDimensionsFromData(bytes)?.type;
+  // The library copies its input, and only a JPEG can need more than its first bytes.
+  const format = (imageDimensionsFromData(bytes.subarray(0, HEADER_BYTE_COUNT)) ?? imageDimensionsFromData(bytes))
+    ?.type;
   if (format !== 'png' && format !== 'jpeg' && format !== 'webp') return null;
   return COMPLETENESS_CHECKS[format](new DataView(bytes.buffer, bytes.byteOffset, bytes.length)) ? format : null;
 }
