@@ -9,7 +9,7 @@ const MAX_SPEED_GAIN_MPS = 30;
 const MAX_RELOCATION_SPEED_MPS = 300;
 const RELOCATION_FIX_COUNT = 5;
 
-export interface FilteredFix extends SmoothedFix {
+interface FilteredFix extends SmoothedFix {
   /** True if the earlier fixes were proven wrong, so that no line may connect them to this one. */
   isRelocated: boolean;
 }

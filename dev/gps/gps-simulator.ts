@@ -11,7 +11,7 @@ import { createLineWalker } from './line-walker';
 const ACCURACY_M_BY_SIGNAL = { good: 4, weak: 80 };
 const NOISE_SEED = 1;
 
-export interface GpsState {
+interface GpsState {
   movement: 'still' | 'bearing' | 'line' | 'replay';
   position: LatLon;
   bearingDeg: number;

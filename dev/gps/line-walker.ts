@@ -5,13 +5,11 @@ import type { Coordinate, LatLon } from '@tarnway/core/geo/types';
 import { interpolateLinear } from '@tarnway/core/math/number';
 import { findLastIndexAtMost } from '@tarnway/core/math/sorted-search';
 
-export interface LinePosition {
+interface LinePosition {
   position: LatLon;
   ele: number | null;
   bearingDeg: number;
 }
-
-export type LineWalker = ReturnType<typeof createLineWalker>;
 
 /** Finds positions by their distance along `line`. */
 export function createLineWalker(line: readonly Coordinate[]) {

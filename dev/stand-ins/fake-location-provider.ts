@@ -9,7 +9,7 @@ import { createGpsSimulator } from '../gps/gps-simulator';
 import type { StandInContext } from './stand-in-context';
 import { createStandInStore } from './stand-in-store';
 
-export interface LocationSystemState extends LocationAccess {
+interface LocationSystemState extends LocationAccess {
   /** What the simulated user chooses in the system prompt. */
   promptAnswer: Exclude<LocationAccess['permission'], 'undetermined'>;
   /** Null while GPS is off. */

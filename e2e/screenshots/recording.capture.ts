@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { advanceWithScreenOff, setGpsSignal, walkSampleTrail } from '../support/gps';
+import { advanceWithScreenOff, setGpsSignal, walkSampleTrail, walkStraight } from '../support/gps';
 import { getVisibleText, openTab, tapButton } from '../support/phone';
 import { restartApp } from '../support/preview';
 import { openStopSheet, startRecording } from '../support/recording';
@@ -66,7 +66,9 @@ test('recording faults', async ({ page, phone, panel }) => {
   await restartApp(page);
   await captureState(phone, 'recording-interrupted', { isDense: true });
   await tapButton(phone, 'Dismiss');
+  await walkStraight(panel, 330, 2);
   await advanceWithScreenOff(panel, 90);
+  await expect(getVisibleText(phone, 'Recording is still paused')).toBeVisible();
   await captureState(phone, 'recording-moving-while-paused');
 });
 
