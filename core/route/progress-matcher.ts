@@ -41,7 +41,8 @@ const BACKWARD_JUMP_WEIGHT = 1.3;
 const FIRST_JUMP_WEIGHT = 0.5;
 /** Two recordings of one path lie up to this far apart, so a smaller difference in offset is no evidence. */
 const OFFSET_TOLERANCE_M = 20;
-const EXCESS_OFFSET_WEIGHT = 1.5;
+/** Low enough that direction wins when the user walks out along the line of the return leg. */
+const EXCESS_OFFSET_WEIGHT = 0.5;
 /** Selects the nearest of equally good matches. It does not accumulate. */
 const TIE_BREAK_OFFSET_WEIGHT = 0.5;
 /** Added to every other hypothesis at each step, so that weak evidence never adds up to a change of lap. */

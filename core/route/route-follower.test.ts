@@ -137,6 +137,21 @@ describe('progress', () => {
     expect(follower.getRemainingM()).toBeCloseTo(1525, 0);
   });
 
+  it('stays on the outward leg when the user walks out along the return leg, 40 m beside it', () => {
+    const follower = createFollower([
+      [0, 0],
+      [0, 1000],
+      [40, 1000],
+      [40, 0],
+    ]);
+    follower.walkPath([
+      [0, 0],
+      [40, 100],
+      [40, 700],
+    ]);
+    expect(follower.getRemainingM()).toBeCloseTo(1340, 0);
+  });
+
   it('changes to the return leg when the user turns around early', () => {
     const follower = createFollower(OUT_AND_BACK);
     follower.walkPath([

@@ -83,7 +83,7 @@ test.describe('in the evening', () => {
     await tapButton(phone, 'Show more');
     await tapButton(phone, 'Reverse direction');
     await walkSampleTrail(panel, 10);
-    await advanceWithScreenOff(panel, 30);
+    await advanceWithScreenOff(panel, 40);
     await captureState(phone, 'guidance-reverse-offer');
     await tapButton(phone, 'Reverse');
     await tapButton(phone, 'Show more');

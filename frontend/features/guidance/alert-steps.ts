@@ -1,7 +1,7 @@
 import { UNIT_SYSTEMS, type Units } from '../../i18n/formatter';
 import { SETTING_RANGES } from '../settings/settings-schema';
 
-export type AlertDistanceName = 'offRouteM' | 'poiRadiusM';
+type AlertDistanceName = 'offRouteM' | 'poiRadiusM';
 
 /** In meters or feet. */
 const ROUND_VALUES = [30, 40, 50, 75, 100, 150, 200, 300, 400, 500, 750, 1000, 1500, 2000, 3000];

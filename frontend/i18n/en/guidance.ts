@@ -77,6 +77,7 @@ export const guidance = {
   },
   sunset: {
     warning: 'Arrival is after sunset ({{time}})',
+    shortWarning: 'After sunset ({{time}})',
     alertTitle: 'You’ll reach {{name}} after sunset',
     alertBody: 'The sun sets at {{time}}.',
   },

@@ -29,6 +29,7 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
   const isNarrowScreen = useIsNarrowScreen();
   const route = useGuidanceState((state) => state.route);
   const isPaused = useGuidanceState((state) => state.status === 'paused');
+  const hasArrived = useGuidanceState((state) => state.arrival === 'routeEnd');
   const [runAndCollapse] = useAsyncAction((command: () => Promise<void>) => {
     onExpandedChange(false);
     return command();
@@ -53,7 +54,7 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
       {isPaused && (
         <Button icon="navigate" label={t('guidance.resume')} onPress={() => runAndCollapse(guidance.resumeGuidance)} />
       )}
-      {(isExpanded || !isPaused) && <GuidanceStatistics />}
+      {!hasArrived && (isExpanded || !isPaused) && <GuidanceStatistics />}
       {(isExpanded || !isNarrowScreen) && <GuidanceProfile route={route} />}
       {isExpanded && (
         <>

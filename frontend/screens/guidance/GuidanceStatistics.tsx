@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/Flex';
+import { Column, Row } from '../../components/Flex';
 import { formatTimeOfDay } from '../../components/live-values/time-formats';
 import { Pill } from '../../components/Pill';
 import { Statistic } from '../../components/Statistic';
@@ -56,7 +56,7 @@ export function GuidanceStatistics() {
         )}
       </Row>
       {(destination || missedSunsetMs !== null) && (
-        <Row isWrapping>
+        <Row>
           {destination && (
             <Pill
               icon="flag"
@@ -65,11 +65,15 @@ export function GuidanceStatistics() {
             />
           )}
           {missedSunsetMs !== null && (
-            <Pill
-              icon="moon"
-              tone="premium"
-              label={t('guidance.sunset.warning', { time: formatClockTime(missedSunsetMs) })}
-            />
+            <Column>
+              <Pill
+                icon="moon"
+                tone="premium"
+                label={t(destination ? 'guidance.sunset.shortWarning' : 'guidance.sunset.warning', {
+                  time: formatClockTime(missedSunsetMs),
+                })}
+              />
+            </Column>
           )}
         </Row>
       )}
