@@ -1,3 +1,4 @@
+import { TRAILHEAD } from '../dev/terrain/sample-trails';
 import { expect, test } from './support/fixtures';
 import { setGpsSignal } from './support/gps';
 import { getButton, getVisibleText, openTab, tapButton } from './support/phone';
@@ -67,16 +68,17 @@ test('a late reply never replaces newer suggestions', async ({ page, phone }) =>
 });
 
 test('sends the position of the user only for "Near me"', async ({ page, phone }) => {
+  const userPosition = `${TRAILHEAD.lat.toFixed(4)},${TRAILHEAD.lon.toFixed(4)}`;
   const searchOrigins = [];
   page.on('request', (request) => searchOrigins.push(...new URL(request.url()).searchParams.getAll('near')));
   await openRouteSearch(phone);
   await searchNearPlace(phone, 'Raven Pike');
   await expect(getVisibleText(phone, /routes nearby$/)).toBeVisible();
-  expect(searchOrigins).not.toContain('46.5600,8.3400');
+  expect(searchOrigins).not.toContain(userPosition);
   await tapButton(phone, 'Clear');
   await tapButton(phone, 'Near me');
   await expect(getVisibleText(phone, /routes nearby$/)).toBeVisible();
-  expect(searchOrigins.at(-1)).toBe('46.5600,8.3400');
+  expect(searchOrigins.at(-1)).toBe(userPosition);
 });
 
 test.describe('without a GPS fix', () => {
