@@ -1,6 +1,6 @@
 import type { TileAddress } from './types';
 
-export const MAX_URL_TEMPLATE_LENGTH = 2000;
+const MAX_URL_TEMPLATE_LENGTH = 2000;
 
 export type UrlTemplateProblem = 'tooLong' | 'notHttps' | 'malformed' | 'missingPlaceholder' | 'unknownPlaceholder';
 

@@ -45,7 +45,7 @@ export function getTileCenter(columnOffset: number, rowOffset: number) {
 }
 
 /** Plans a square of `sideTileCount` tiles a side at the zoom of `ORIGIN_TILE`. */
-export function planTestPack(
+function planTestPack(
   { runtime }: TestApp,
   { sideTileCount = 10, columnOffset = 0, rowOffset = 0, sourceId = 'topplus-open', minZoom = 14, maxZoom = 14 } = {},
 ) {

@@ -10,7 +10,7 @@ export interface TileSet {
   ranges: readonly TileRange[];
 }
 
-export function listTileSets({ tileCatalog }: Services, pack: OfflinePack): TileSet[] {
+function listTileSets({ tileCatalog }: Services, pack: OfflinePack): TileSet[] {
   const mapTiles = { sourceId: pack.sourceId, ranges: pack.tileRanges };
   return pack.featured ? [mapTiles, { sourceId: tileCatalog.elevation.id, ranges: pack.elevationRanges }] : [mapTiles];
 }

@@ -17,7 +17,7 @@ import { toPercent } from './pack-text';
 import { PackRow } from './PackRow';
 import { useRouteCoverage } from './useRouteCoverage';
 
-const SKELETON_BLOCK_HEIGHTS = [136];
+const LOADING_BLOCK_HEIGHTS = [136];
 
 export function RouteCoverageCard({ routeId }: { routeId: string }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function RouteCoverageCard({ routeId }: { routeId: string }) {
   const [corridorRoute, setCorridorRoute] = useState<Route | null>(null);
   const [openCorridorSheet, isOpening] = useAsyncAction(async () => setCorridorRoute(await routes.readRoute(routeId)));
 
-  if (fraction === null) return <Skeleton blockHeights={SKELETON_BLOCK_HEIGHTS} />;
+  if (fraction === null) return <Skeleton blockHeights={LOADING_BLOCK_HEIGHTS} />;
   const { level, icon, tone } = getCoverageLevel(fraction);
   return (
     <Card>
