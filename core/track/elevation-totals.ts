@@ -1,4 +1,4 @@
-export const ELEVATION_HYSTERESIS_M = 3;
+const ELEVATION_HYSTERESIS_M = 3;
 
 export interface ElevationTotals {
   ascentM: number;

@@ -5,7 +5,7 @@ import type { Split } from './summary-types';
 export const SPLIT_LENGTHS_M = { metric: 1000, imperial: 1609.344 } as const;
 
 /** A longer activity has no splits. */
-export const MAX_SPLIT_COUNT = 2000;
+const MAX_SPLIT_COUNT = 2000;
 
 /** A shorter remainder has no meaningful pace. */
 const MIN_LAST_SPLIT_M = 20;

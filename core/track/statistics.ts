@@ -2,7 +2,7 @@ import { computeDistanceM } from '../geo/sphere';
 import { addElevation, createElevationTotals, type ElevationTotals } from './elevation-totals';
 import { isTrackPoint, type ActivityStatistics, type SensorSample, type TrackPoint, type TrackRecord } from './types';
 
-export const MOVING_SPEED_THRESHOLD_MPS = 0.5;
+const MOVING_SPEED_THRESHOLD_MPS = 0.5;
 
 export interface SensorTotals {
   readonly sum: number;
@@ -115,7 +115,7 @@ function addSensorValue(totals: SensorTotals, value: number | null): SensorTotal
 }
 
 /** Updates `accumulator` in place. A sample whose values are all null only extends the duration. */
-export function addSample(accumulator: StatisticsAccumulator, sample: SensorSample): void {
+function addSample(accumulator: StatisticsAccumulator, sample: SensorSample): void {
   accumulator.hr = addSensorValue(accumulator.hr, sample.hr);
   accumulator.cadence = addSensorValue(accumulator.cadence, sample.cadence);
   accumulator.powerW = addSensorValue(accumulator.powerW, sample.powerW);

@@ -2,7 +2,7 @@ import { createActivityRepository } from '@tarnway/frontend/database/activity-re
 import { createTrackRepository } from '@tarnway/frontend/database/track-repository';
 import type { Runtime } from '@tarnway/frontend/features/runtime';
 
-export async function collectPages<Item>(pages: AsyncIterable<Item[]>): Promise<Item[]> {
+async function collectPages<Item>(pages: AsyncIterable<Item[]>): Promise<Item[]> {
   const items: Item[] = [];
   for await (const page of pages) items.push(...page);
   return items;

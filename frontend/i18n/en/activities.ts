@@ -37,7 +37,6 @@ export const activities = {
     ascent: 'Ascent',
     descent: 'Descent',
     avgPace: 'Avg pace',
-    maxSpeed: 'Max speed',
     avgHr: 'Avg HR',
     cadence: 'Cadence',
     power: 'Power',
@@ -90,7 +89,7 @@ export const activities = {
   },
   trim: {
     title: 'Trim',
-    hint: 'Drag the handles to the part that you want to keep.',
+    hint: 'Drag the handles around the part to keep',
     start: 'Start',
     end: 'End',
     startHandle: 'Start of the kept part',

@@ -4,7 +4,7 @@ export const userData = {
   percent: '{{percent}}%',
   export: {
     title: 'Export everything',
-    subtitle: 'One zip with GPX files and a backup',
+    subtitle: 'GPX files and a full backup',
     running: 'Exporting',
     fileName: 'Tarnway backup {{date}}',
     omittedSources_one: 'One custom map was left out, because its address holds a key.',

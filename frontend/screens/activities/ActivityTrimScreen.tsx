@@ -17,6 +17,7 @@ import type { ActivityDetail } from '../../features/activities/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createMeasurement, formatDuration, formatTimeSpan } from '../../i18n/formatter';
 import type { RootScreenProps } from '../../navigation/types';
 import { mapColors } from '../../styles/theme';
@@ -27,12 +28,14 @@ import { TrimRangeControl } from './TrimRangeControl';
 
 /** The whole track in gray, and the kept part on top of it. */
 function TrimMap({ timeline, keptSegments }: { timeline: TimelineEntry[]; keptSegments: Coordinate[][] }) {
+  // On a small phone, the handles must still fit below the map.
+  const height = useIsNarrowScreen() ? 130 : 230;
   const mapProps = useMemo(() => {
     const { segments } = sliceTimeline(timeline, { startS: 0, endS: Infinity });
     const lines = createSegmentLines('removed', segments, { color: mapColors.stale, width: 4 });
     return { fitBounds: computeBoundingBox(segments.flat()), overlays: [{ lines }] };
   }, [timeline]);
-  return <ActivityMap {...mapProps} segments={keptSegments} isInteractive={false} style={styles.map} />;
+  return <ActivityMap {...mapProps} segments={keptSegments} isInteractive={false} style={{ height }} />;
 }
 
 function TrimContent({ activity }: { activity: ActivityDetail }) {
@@ -117,6 +120,5 @@ export function ActivityTrimScreen({ route }: RootScreenProps<'ActivityTrim'>) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 230 },
   figures: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
