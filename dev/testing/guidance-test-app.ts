@@ -35,7 +35,7 @@ function addGuidanceSteps(app: TestApp, routeId: string) {
   };
 }
 
-export type GuidanceTestApp = ReturnType<typeof addGuidanceSteps>;
+type GuidanceTestApp = ReturnType<typeof addGuidanceSteps>;
 
 /** Starts the app, following a route named "Ridge". The simulated receiver is silent, so the test reports each fix. */
 export async function startGuidanceTestApp({ points = NORTHWARD_POINTS, waypoints = {} }: RouteFixture = {}) {

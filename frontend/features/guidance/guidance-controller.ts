@@ -30,8 +30,6 @@ interface GuidanceDependencies extends RunnerDependencies {
 const MIN_BACKTRACK_LENGTH_M = 50;
 const MAX_BACKTRACK_COORDINATE_COUNT = 10_000;
 
-export type GuidanceController = Awaited<ReturnType<typeof createGuidanceController>>;
-
 export async function createGuidanceController(context: FeatureContext, dependencies: GuidanceDependencies) {
   const { location, routes, waypoints, recording, alerts } = dependencies;
   const storage = createGuidanceStorage(context.database);

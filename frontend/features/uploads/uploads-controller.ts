@@ -32,8 +32,6 @@ const TIMEOUT_MS_PER_BYTE = 0.05;
 /** The system suspends an upload in the background, so it gets at least this long after the app returns. */
 const FOREGROUND_TIMEOUT_MS = 30_000;
 
-export type UploadsController = Awaited<ReturnType<typeof createUploadsController>>;
-
 function getUploadKey(activityId: string, site: UploadSite): string {
   return `${site}:${activityId}`;
 }

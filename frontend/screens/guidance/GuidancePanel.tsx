@@ -21,7 +21,7 @@ interface GuidancePanelProps {
   onExpandedChange(isExpanded: boolean): void;
 }
 
-const SKELETON_HEIGHTS = [48, 54];
+const LOADING_BLOCK_HEIGHTS = [48, 54];
 
 export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelProps) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
   if (!route) {
     return (
       <MapPanel>
-        <Skeleton blockHeights={SKELETON_HEIGHTS} />
+        <Skeleton blockHeights={LOADING_BLOCK_HEIGHTS} />
       </MapPanel>
     );
   }
