@@ -98,7 +98,7 @@ export function LeadingTile({ id }: { id: LiveValueId }) {
         </Row>
         {!hasSummary && <Detail text={value.detail} />}
       </TileContent>
-      {trend && <TrendChart trend={trend} tone={tone} height={isNarrow ? 40 : 56} />}
+      {trend && <TrendChart trend={trend} tone={tone} height={isNarrow ? 40 : 64} />}
     </Card>
   );
 }
@@ -126,13 +126,13 @@ export function DashboardTile({ id }: { id: LiveValueId }) {
         )}
         {!trend && <Detail text={value.detail} />}
       </TileContent>
-      {trend && <TrendChart trend={trend} tone={tone} height={30} />}
+      {trend && <TrendChart trend={trend} tone={tone} height={36} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 0, paddingVertical: spacing.md },
+  tile: { gap: spacing.xs, paddingVertical: spacing.md },
   gridTile: { flexGrow: 1 },
   heading: { gap: 6 },
   flexible: { flex: 1 },

@@ -45,7 +45,7 @@ export function GisResultCard({ task, result }: { task: GisTask; result: GisResu
 
   return (
     <Card>
-      {failure && <CardHeading icon="git-compare" tone="premium" title={failure.title} subtitle={failure.message} />}
+      {failure && <CardHeading icon="ban" tone="premium" title={failure.title} subtitle={failure.message} />}
       <ValueRow values={primaryValues} size={task === 'distance' && !isNarrow ? 'display' : 'title'} />
       {note && (
         <Row align="flex-start">
