@@ -146,7 +146,7 @@ describe('saving an import', () => {
   it('notices standalone waypoints that exist', async () => {
     await importFile(app, WAYPOINTS_GPX);
     await importFile(app, `<gpx>${WAYPOINT}<wpt lat="1" lon="2"/></gpx>`);
-    expect(await app.runtime.waypoints.listWaypoints()).toMatchObject([{ name: 'Spring' }, { name: 'Waypoint 2' }]);
+    expect(await app.runtime.waypoints.listWaypoints()).toMatchObject([{ name: 'Spring' }, { name: 'Waypoint' }]);
   });
 
   it('does not take the reversed track for a duplicate', async () => {

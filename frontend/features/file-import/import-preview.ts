@@ -48,9 +48,9 @@ function listWaypoints({ waypoints, lines }: TrackFile): WaypointFields[] {
       ? points.map(({ lat, lon }): WaypointFields => ({ lat, lon, name, kind: 'other', note: '' }))
       : [],
   );
-  return waypoints.concat(singlePoints).map((waypoint, index) => ({
+  return waypoints.concat(singlePoints).map((waypoint) => ({
     ...waypoint,
-    name: waypoint.name || t('waypoints.numberedName', { number: index + 1 }),
+    name: waypoint.name || t(`waypoints.defaultNames.${waypoint.kind}`),
   }));
 }
 

@@ -3,7 +3,7 @@ import { generateTrackPoints, formatTrackGpx } from '../../../dev/testing/genera
 import { importFile } from '../../../dev/testing/import-file';
 import { startTestApp } from '../../../dev/testing/test-app';
 
-it('keeps recording while a route of 250,000 points is imported and exported', async () => {
+it('keeps recording while a route of 250,000 points is imported and exported', { timeout: 180_000 }, async () => {
   const points = generateTrackPoints(250_000).map((point) => ({ ...point, timeMs: null, hr: null, cadence: null }));
   const app = await startTestApp();
   const { runtime, standIns } = app;

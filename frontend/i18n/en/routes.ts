@@ -6,7 +6,7 @@ export const routes = {
   searchLabel: 'Search your routes',
   empty: {
     title: 'No routes yet',
-    message: 'Import a GPX or other route file, find a route nearby, or use one of your activities as a route.',
+    message: 'Import a GPX or other route file, or find a route near you.',
   },
   noMatch: { title: 'No route by that name', message: 'Check the spelling, or try a single word of the name.' },
   sources: { search: 'Saved', import: 'Imported', activity: 'Recorded' },

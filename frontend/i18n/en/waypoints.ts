@@ -11,7 +11,6 @@ export const waypoints = {
   count_other: '{{count, number}} waypoints',
   defaultNames: { poi: 'Waypoint', water: 'Water', summit: 'Summit', other: 'Waypoint' },
   kinds: { poi: 'Place', water: 'Water', summit: 'Summit', other: 'Other' },
-  numberedName: 'Waypoint {{number}}',
   newTitle: 'New waypoint',
   editTitle: 'Waypoint',
   kind: 'Kind',

@@ -10,9 +10,9 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { TitleBlock } from '../../components/TitleBlock';
 import { TrackShape } from '../../components/TrackShape';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { mapColors } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { RouteCoveragePill } from '../offline-packs/RouteCoveragePill';
 import { RouteFacts } from './RouteFacts';
@@ -28,6 +28,7 @@ const SOURCE_ICONS: Record<RouteSource, IconName> = {
 export const RouteCard = memo(function RouteCard({ route }: { route: RouteListItem }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { tones } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const { segments, profile } = route.thumbnail;
   return (
@@ -46,7 +47,7 @@ export const RouteCard = memo(function RouteCard({ route }: { route: RouteListIt
             segments={segments}
             width={isNarrow ? 100 : 124}
             height={PICTURE_HEIGHT}
-            color={mapColors.route}
+            color={tones.route.main}
             lineWidth={3}
           />
         </View>

@@ -82,6 +82,7 @@ function ProfileCard({ route, waypoints }: DetailCardProps) {
     <Card variant="compact">
       <Column style={styles.chart}>
         <RouteProfileChart
+          height={116}
           route={route}
           markerXs={
             positions.length <= MAX_CHART_MARKER_COUNT ? positions.map(({ distanceAlongM }) => distanceAlongM) : []

@@ -14,7 +14,7 @@ interface RouteMapProps extends AppMapProps {
   waypoints: readonly (WaypointFields & { id: string })[] | undefined;
 }
 
-/** A map with a route and its waypoints. `overlays` are drawn between the two. */
+/** A map with a route and its waypoints. `overlays` are drawn on top. */
 export function RouteMap({ segments, waypoints, overlays = [], onViewportChange, ...mapProps }: RouteMapProps) {
   const { isInteractive = true } = mapProps;
   const [cameraTile, setCameraTile] = useState<CameraTile | null>(null);
@@ -35,7 +35,7 @@ export function RouteMap({ segments, waypoints, overlays = [], onViewportChange,
   return (
     <AppMap
       {...mapProps}
-      overlays={[...routeOverlays, ...overlays, waypointOverlay]}
+      overlays={[...routeOverlays, waypointOverlay, ...overlays]}
       onViewportChange={handleViewportChange}
     />
   );

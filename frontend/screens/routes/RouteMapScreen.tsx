@@ -98,7 +98,7 @@ function FullScreenRoute({ route }: { route: RouteOverview }) {
         </View>
         {route.elevation && (
           <ChartScrubber xDomain={[0, route.lengthM]} onScrub={(distanceM) => setCursorM(distanceM)}>
-            <RouteProfileChart route={route} cursorX={cursorM} />
+            <RouteProfileChart height={96} route={route} cursorX={cursorM} />
           </ChartScrubber>
         )}
       </MapPanel>

@@ -7,7 +7,7 @@ import { UNIT_SYSTEMS } from '../../i18n/formatter';
 
 export const MIN_PROFILE_SPAN_M = 60;
 
-interface RouteProfileChartProps extends Pick<AreaChartProps, 'markerXs' | 'cursorX'> {
+interface RouteProfileChartProps extends Pick<AreaChartProps, 'height' | 'markerXs' | 'cursorX'> {
   route: RouteOverview;
 }
 
@@ -27,7 +27,6 @@ export function RouteProfileChart({ route: { elevation, outline, lengthM }, ...c
       {...chartProps}
       series={outline.profile}
       xDomain={[0, lengthM]}
-      height={116}
       tone="route"
       minYSpan={MIN_PROFILE_SPAN_M}
       xAxis={{ unitSize: longUnitM, unit: t(`common.units.${longUnit}`) }}

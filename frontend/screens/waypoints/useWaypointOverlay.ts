@@ -10,6 +10,9 @@ import { buildWaypointMarker } from './waypoint-markers';
 
 /** In points. A static map cannot be zoomed, so its markers leave more of the line visible. */
 const MIN_MARKER_SPACINGS = { interactive: 24, static: 40 };
+/** Below this zoom the map shows days of walking, whose markers would bury the line. */
+const MIN_DENSE_ZOOM = 11;
+const SPARSE_MARKER_SPACING = 56;
 
 /** Draws the waypoints around `cameraTile` that do not cover each other. An interactive marker opens its waypoint. */
 export function useWaypointMarkers(
@@ -20,7 +23,8 @@ export function useWaypointMarkers(
   const navigation = useAppNavigation();
   return useMemo(() => {
     if (!waypoints || !cameraTile) return {};
-    const markers = selectMarkers(waypoints, cameraTile, MIN_MARKER_SPACINGS[mode]).map((waypoint) => {
+    const minSpacing = cameraTile.zoom < MIN_DENSE_ZOOM ? SPARSE_MARKER_SPACING : MIN_MARKER_SPACINGS[mode];
+    const markers = selectMarkers(waypoints, cameraTile, minSpacing).map((waypoint) => {
       const openWaypoint = () => navigation.navigate('WaypointEdit', { waypointId: waypoint.id });
       return buildWaypointMarker(waypoint, mode === 'interactive' ? openWaypoint : undefined);
     });
