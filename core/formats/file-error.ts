@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from './limits';
 
-export type FileErrorCode =
+type FileErrorCode =
   | 'empty'
   | 'unknownFormat'
   | 'webPage'

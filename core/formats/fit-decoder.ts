@@ -9,6 +9,7 @@ import type { ProgressCallback } from './types';
 const FIT_SIGNATURE = '.FIT';
 const MIN_HEADER_BYTE_COUNT = 12;
 const CRC_BYTE_COUNT = 2;
+const MAX_CHAINED_FILE_COUNT = 500;
 const CHUNK_BYTE_COUNT = 32 * 1024;
 
 const COMPRESSED_TIMESTAMP_FLAG = 0x80;
@@ -122,7 +123,9 @@ export async function decodeFitMessages(
   onProgress: ProgressCallback,
 ): Promise<void> {
   let remainingBytes = bytes;
-  while (hasFitSignature(remainingBytes)) {
+  for (let fileCount = 1; hasFitSignature(remainingBytes); fileCount++) {
+    if (fileCount > MAX_CHAINED_FILE_COUNT)
+      throw new FileError('damaged', `over ${MAX_CHAINED_FILE_COUNT} chained files`);
     remainingBytes = remainingBytes.subarray(await decodeFile(remainingBytes, onMessage, onProgress));
   }
 }

@@ -4,9 +4,9 @@ import type { FileStorage, StoragePath } from '../../services/file-storage';
 export const EXPORT_DIRECTORY = 'cache/exports';
 
 /** Appends to the file. Text is encoded as UTF-8. */
-export type WriteChunk = (chunk: string | Uint8Array) => Promise<void>;
+type WriteChunk = (chunk: string | Uint8Array) => Promise<void>;
 
-export interface ExportFile {
+interface ExportFile {
   /** Any text. It is made safe for a file name. */
   name: string;
   extension: string;

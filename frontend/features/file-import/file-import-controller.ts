@@ -13,8 +13,6 @@ import type { FileImportDependencies, FileImportState, ImportResult, ImportSelec
 
 const READ_PROGRESS_FRACTION = 0.8;
 
-export type FileImportController = Awaited<ReturnType<typeof createFileImportController>>;
-
 /** Leads one file at a time from reading through its preview to saving. */
 export async function createFileImportController(context: FeatureContext, dependencies: FileImportDependencies) {
   const { services, toasts } = context;

@@ -1,7 +1,7 @@
 import type { Waypoint } from '@tarnway/core/route/types';
 import type { StoreApi } from 'zustand/vanilla';
 
-export type NewWaypoint = Omit<Waypoint, 'id'>;
+type NewWaypoint = Omit<Waypoint, 'id'>;
 
 /** Reads omit the waypoints of a route that is deleted or not yet published. */
 export interface WaypointsController {
