@@ -13,7 +13,11 @@ test('the 3D view leads to the paywall, and back to the map if it is dismissed',
   await expect(getButton(phone, 'Record')).toBeVisible();
 });
 
-test('draws a route and flies along it in airplane mode, with no request', async ({ phone, panel, page }) => {
+test('draws a route, orbits it and flies along it in airplane mode, with no request', async ({
+  phone,
+  panel,
+  page,
+}) => {
   test.slow();
   const waypoint = { ...MAIN_TRAIL.waypoints[0], name: '<b>Spring</b>' };
   await selectFeaturedMap(phone, panel);
@@ -33,7 +37,12 @@ test('draws a route and flies along it in airplane mode, with no request', async
 
   await tapButton(phone, /3D/);
   await waitForTerrain(phone);
-  await expect(getTerrainPage(phone).getByText(waypoint.name)).toBeInViewport();
+  const pin = getTerrainPage(phone).getByText(waypoint.name);
+  await expect(pin).toBeInViewport();
+
+  const initialBox = await pin.boundingBox();
+  await tapButton(phone, 'Orbit left');
+  await expect.poll(() => pin.boundingBox()).not.toEqual(initialBox);
 
   await tapButton(phone, 'Fly along');
   await expect(phone.getByRole('progressbar', { name: 'Flight progress' })).toHaveAttribute('aria-valuenow', /^[1-9]/);

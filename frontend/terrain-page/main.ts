@@ -26,7 +26,7 @@ async function startViewer({ camera, elevation }: StartCommand): Promise<Command
   });
   const overlays = createOverlays(map);
   const cameraControl = createCameraControl(map, camera);
-  void map.once('load', () => emitEvent({ type: 'drawn' }));
+  void map.once('idle', () => emitEvent({ type: 'drawn' }));
   await map.once('style.load');
 
   return function handleCommand(command) {

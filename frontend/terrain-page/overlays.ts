@@ -29,9 +29,12 @@ function toFeature({ coordinates, color }: MapLine, centerLon: number): GeoJSON.
 }
 
 export function createOverlays(map: MapLibreMap) {
-  const positionMarker = createDotMarker(mapColors.position);
+  const positionMarker = createDotMarker(mapColors.position).setLngLat(map.getCenter());
   let lines: MapLine[] = [];
   let pinMarkers: Marker[] = [];
+
+  // A marker moves with the camera, but not when the elevation under it arrives.
+  map.on('idle', () => [positionMarker, ...pinMarkers].forEach((marker) => marker.setLngLat(marker.getLngLat())));
 
   return {
     setLines(lineIds: readonly string[], changedLines: readonly MapLine[]): void {

@@ -23,7 +23,7 @@ function deliverBatch(map: MapLibreMap): void {
     pendingLoads.delete(url);
   }
   batch.clear();
-  // maplibre-gl fires `load` in a frame, but it draws none after a missing tile.
+  // maplibre-gl fires `idle` in a frame, but it draws none after a missing tile.
   map.triggerRepaint();
 }
 

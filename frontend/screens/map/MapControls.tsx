@@ -48,7 +48,7 @@ export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { services, guidance } = useRuntime();
-  const isOffRoute = useStoreValue(guidance.store, (state) => state.isOffRoute);
+  const isOffRoute = useStoreValue(guidance.store, (state) => state.target?.reason === 'rejoin');
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const [size, handleLayout] = useLayoutSize();
   const [bannersSize, handleBannersLayout] = useLayoutSize();

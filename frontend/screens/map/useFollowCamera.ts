@@ -36,5 +36,5 @@ export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapRe
     const center = { lat: fix.lat, lon: fix.lon };
     mapRef.current?.moveCamera(needsZoom ? { center, zoom } : { center, headingDeg });
     mapViewport.setHeading(headingDeg);
-  }, [mapRef, mapViewport, isMapReady, isFollowing, fix, courseDeg, orientation]);
+  }, [mapRef, guidance, mapViewport, isMapReady, isFollowing, fix, courseDeg, orientation]);
 }
