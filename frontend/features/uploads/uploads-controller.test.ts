@@ -32,6 +32,16 @@ it('refuses to upload to a site that is not linked', async () => {
   expect(await app.readRecord()).toBeUndefined();
 });
 
+it('refuses an activity that was recorded without GPS, and offers no retry', async () => {
+  const { runtime, standIns } = await startWithActivity();
+  standIns.locationProvider.store.setState({ signal: 'lost' });
+  await runtime.recording.startRecording();
+  await standIns.clock.advanceSeconds(30);
+  const activityId = await runtime.recording.saveRecording({ name: 'Indoor ride', type: 'bike' });
+  await expect(runtime.uploads.uploadActivity(activityId, 'strava')).rejects.toThrow('no GPS track');
+  expect(await runtime.uploads.listUploads(activityId)).toEqual([]);
+});
+
 it('fails offline, and is done after a retry online (acceptance check 10)', async () => {
   const app = await startWithActivity();
   app.standIns.connectivityMonitor.store.setState({ mode: 'offline' });

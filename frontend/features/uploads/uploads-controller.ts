@@ -124,6 +124,8 @@ export async function createUploadsController(
     try {
       const records = await repository.listRecords(activityId);
       if (records.some((record) => record.site === site && record.state === 'done')) return null;
+      const activity = await activities.readActivity(activityId);
+      if (activity?.statistics.pointCount === 0) throw new UserError(t('uploads.errors.noTrack'));
       const record: UploadRecord = { activityId, site, state: 'pending', remoteId: null, error: null };
       await repository.upsertRecord(record);
       incrementRevision();

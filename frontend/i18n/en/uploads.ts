@@ -43,6 +43,7 @@ export const uploads = {
   errors: {
     network: 'No connection',
     timeout: '{{siteName}} took too long to answer',
+    noTrack: 'This activity has no GPS track to upload.',
     interrupted: 'The upload was interrupted',
     invalidCredentials: '{{siteName}} didn’t accept that Client ID and Client Secret. Check both and try again.',
     accessDenied: 'You didn’t give access on {{siteName}}. Try again and choose Authorize.',
