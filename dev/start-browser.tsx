@@ -11,11 +11,13 @@ import { createBrowserFileStorage } from './browser/browser-file-storage';
 import { createBrowserMbtilesReader } from './browser/browser-mbtiles-reader';
 import { IframeTerrainView } from './browser/IframeTerrainView';
 import { LeafletMapView } from './browser/leaflet-map/LeafletMapView';
+import { navigationRef } from './browser/navigation-ref';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { readPreviewConfiguration } from './browser/preview-store';
 import './browser/preview.css';
 import { ControlPanel } from './control-panel/ControlPanel';
 import { TILE_SERVER_PORT } from './ports';
+import { enableAutoWalk } from './sample-day/auto-walk';
 import { createGeneratedTileCatalog } from './stand-ins/generated-tile-catalog';
 import { createStandIns } from './stand-ins/stand-ins';
 
@@ -37,11 +39,17 @@ const loadRuntime = createRuntimeLoader({
   TerrainView: IframeTerrainView,
 });
 
+// `App` reports a failed start.
+loadRuntime().then(
+  (runtime) => enableAutoWalk(runtime, standIns),
+  () => undefined,
+);
+
 registerRootComponent(function Preview() {
   return (
     <div className="preview">
       <PhoneFrame standIns={standIns}>
-        <App loadRuntime={loadRuntime} />
+        <App loadRuntime={loadRuntime} navigationRef={navigationRef} />
       </PhoneFrame>
       <ControlPanel standIns={standIns} loadRuntime={loadRuntime} />
     </div>

@@ -16,7 +16,7 @@ import { AppProviders } from './contexts/AppProviders';
 import { ThemeContext } from './contexts/ThemeContext';
 import type { Runtime } from './features/runtime';
 import type { RuntimeLoader } from './features/runtime-loader';
-import { RootNavigator } from './navigation/RootNavigator';
+import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
 import { darkTheme, lightTheme } from './styles/theme';
 
 setI18n(i18next);
@@ -35,7 +35,7 @@ function CrashFallback({ error, resetErrorBoundary }: FallbackProps) {
   return <FatalError kind="crash" error={error} onRetry={resetErrorBoundary} />;
 }
 
-export function App({ loadRuntime }: { loadRuntime: RuntimeLoader }) {
+export function App({ loadRuntime, navigationRef }: RootNavigatorProps & { loadRuntime: RuntimeLoader }) {
   const systemScheme = useColorScheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [startupResult, setStartupResult] = useState<StartupResult | null>(null);
@@ -65,7 +65,7 @@ export function App({ loadRuntime }: { loadRuntime: RuntimeLoader }) {
     <GestureHandlerRootView>
       <AppProviders runtime={startupResult.runtime}>
         <ErrorBoundary FallbackComponent={CrashFallback}>
-          <RootNavigator />
+          <RootNavigator navigationRef={navigationRef} />
         </ErrorBoundary>
       </AppProviders>
     </GestureHandlerRootView>

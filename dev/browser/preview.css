@@ -140,3 +140,14 @@
   opacity: 0.5;
   cursor: progress;
 }
+
+.control-panel progress {
+  width: 100%;
+  accent-color: #14748d;
+}
+
+.sample-status {
+  min-height: 40px;
+  font-size: 14px;
+  line-height: 20px;
+}

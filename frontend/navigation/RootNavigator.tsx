@@ -1,6 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useMemo, type Ref } from 'react';
 import { Portal } from 'react-native-paper';
 import { ToastHost } from '../components/ToastHost';
 import { useTheme } from '../contexts/ThemeContext';
@@ -10,13 +10,19 @@ import { LocationPermissionHost } from '../screens/recording/LocationPermissionH
 import { PaywallHost } from '../screens/subscription/PaywallHost';
 import { createNavigationTheme } from '../styles/library-themes';
 import { StackNavigator } from './StackNavigator';
+import type { RootStackParamList } from './types';
+
+export interface RootNavigatorProps {
+  /** Lets the entry point navigate from outside the React tree. */
+  navigationRef?: Ref<NavigationContainerRef<RootStackParamList>>;
+}
 
 /** The screens, and the parts of the UI that do not belong to one screen. */
-export function RootNavigator() {
+export function RootNavigator({ navigationRef }: RootNavigatorProps) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <Portal.Host>
         <StackNavigator />

@@ -17,7 +17,7 @@ export type RootStackParamList = {
   ActivityShare: { activityId: string };
   RouteDetail: { routeId: string };
   RouteMap: { routeId: string };
-  RouteSearch: undefined;
+  RouteSearch: { query: string } | undefined;
   FileImport: undefined;
   Waypoints: undefined;
   WaypointEdit: { waypointId: string } | { position: LatLon | null; routeId?: string };

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RootScreenProps } from '../../navigation/types';
 import { PlaceSuggestions } from './PlaceSuggestions';
 import { RouteResults } from './RouteResults';
 import { SearchIntro } from './SearchIntro';
@@ -23,11 +24,13 @@ interface SearchInput {
   origin?: LatLon;
 }
 
-export function RouteSearchScreen() {
+export function RouteSearchScreen({ route: { params } }: RootScreenProps<'RouteSearch'>) {
   const { t } = useTranslation();
   const hasBackend = useRuntime().services.configuration.backendUrl !== null;
   const isOnline = useIsOnline();
-  const [{ text, isSubmitted = false, origin }, setInput] = useState<SearchInput>({ text: '' });
+  const [{ text, isSubmitted = false, origin }, setInput] = useState<SearchInput>(
+    params ? { text: params.query, isSubmitted: true } : { text: '' },
+  );
   const [type, setType] = useState<RouteType | null>(null);
 
   const typeOptions: Option<RouteType | null>[] = [
