@@ -3,8 +3,8 @@ import type { ControlPanel } from './control-panel';
 import { getSourceOption, openLayers } from './offline-packs';
 import { getVisibleText, openTab, tapButton } from './phone';
 
-/** Headless Chromium draws 3D in software. */
-const TERRAIN_TIMEOUT_MS = 240_000;
+/** Headless Chromium draws 3D in software, and each frame blocks the page for seconds. */
+export const TERRAIN_TIMEOUT_MS = 240_000;
 
 export function getPaywall(phone: Locator) {
   return phone.getByRole('dialog', { name: 'Featured maps' });

@@ -6,7 +6,6 @@ import { RoundButton } from '../../components/RoundButton';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useStoreValue } from '../../hooks/useStoreValue';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { GuidanceBanners } from '../guidance/GuidanceBanners';
 import { LiveShareBadge } from '../live-share/LiveShareBadge';
@@ -42,19 +41,18 @@ function ShortcutButtons() {
 
 /**
  * The controls and banners over the home map. When banners or a small screen leave too little height, the search bar
- * and the shortcuts share one row, which the off-route banner replaces. An expanded panel leaves only the banners.
+ * and the shortcuts share one row. An expanded panel leaves only the banners.
  */
 export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { services, guidance } = useRuntime();
-  const isOffRoute = useStoreValue(guidance.store, (state) => state.target?.reason === 'rejoin');
+  const { services } = useRuntime();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const [size, handleLayout] = useLayoutSize();
   const [bannersSize, handleBannersLayout] = useLayoutSize();
   const isCompact = size.height > 0 && size.height - paddingTop - bannersSize.height < REGULAR_LAYOUT_HEIGHT;
   const hasColumn = !isPanelExpanded && !isCompact;
-  const hasRow = !isPanelExpanded && isCompact && !isOffRoute;
+  const hasRow = !isPanelExpanded && isCompact;
   const openSearch = () => navigation.navigate('RouteSearch');
   return (
     <View style={[styles.container, { paddingTop }]} onLayout={handleLayout}>

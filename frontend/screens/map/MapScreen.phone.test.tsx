@@ -65,7 +65,8 @@ async function startWindingRecording() {
 
   function createNextFix() {
     fixIndex++;
-    return createFix(toPosition([20 * Math.sin(fixIndex / 3), 5 * fixIndex]), startMs + fixIndex * 1000, {
+    standIns.clock.store.setState({ nowMs: startMs + fixIndex * 1000 });
+    return createFix(toPosition([20 * Math.sin(fixIndex / 3), 5 * fixIndex]), standIns.clock.getNowMs(), {
       speedMps: 7,
     });
   }
