@@ -20,13 +20,18 @@ export interface TestAppOptions {
   services?: Partial<Services>;
 }
 
+/** The location task can start a process in the background. */
+interface LifecycleState {
+  isForeground: boolean;
+}
+
 /** The whole app without its UI, on stand-ins. */
 export interface TestApp {
   runtime: Runtime;
   standIns: StandIns;
   fileStorage: MemoryFileStorage;
   /** Simulates process death and the next start. Storage, secrets, permissions and the time persist. */
-  restartProcess(): Promise<TestApp>;
+  restartProcess(lifecycleState?: LifecycleState): Promise<TestApp>;
 }
 
 const DEFAULT_CONFIGURATION: Configuration = {
@@ -49,7 +54,7 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
   const stateStorage = createMemoryStateStorage();
   stateStorage.setItem(getStateKey('clock'), JSON.stringify({ nowMs: TEST_START_TIME_MS }));
 
-  async function startProcess(): Promise<TestApp> {
+  async function startProcess(lifecycleState: LifecycleState = { isForeground: true }): Promise<TestApp> {
     let isTerminated = false;
 
     /** After termination, a call has no effect and never settles, which halts the work in progress. */
@@ -60,6 +65,7 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
     }
 
     const standIns = createStandIns(stateStorage, haltAfterTermination(fetchUrl));
+    standIns.appLifecycle.store.setState(lifecycleState);
     const runtime = await createRuntime({
       ...standIns,
       configuration: { ...DEFAULT_CONFIGURATION, ...configuration },
@@ -79,11 +85,11 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
       }),
     });
 
-    async function restartProcess(): Promise<TestApp> {
+    async function restartProcess(lifecycleState?: LifecycleState): Promise<TestApp> {
       isTerminated = true;
       // SQLite discards the open transaction of a dead process. ROLLBACK fails if there is none.
       await sqlDriver.executeSql('ROLLBACK').catch(() => undefined);
-      return startProcess();
+      return startProcess(lifecycleState);
     }
 
     return { runtime, standIns, fileStorage: memoryFileStorage, restartProcess };

@@ -1,11 +1,14 @@
 import { eq } from 'drizzle-orm';
-import type { Database } from './database';
+import type { Connection, Database } from './database';
 import { storedValues } from './schema/stored-values';
 
+/** Runs `write`, for example inside a larger transaction, and resolves when it is committed. */
+export type CommitWrite = (write: (connection: Connection) => PromiseLike<unknown>) => Promise<unknown>;
+
 export interface StoredValue<Value> {
-  /** Resolves to null if no value is stored. */
+  /** Resolves to null if the value is absent or unreadable, so that a damaged one cannot prevent start-up. */
   readValue(): Promise<Value | null>;
-  writeValue(value: Value): Promise<void>;
+  writeValue(value: Value, commitWrite?: CommitWrite): Promise<void>;
   deleteValue(): Promise<void>;
 }
 
@@ -14,11 +17,16 @@ export function createStoredValue<Value>(database: Database, key: string): Store
   const hasKey = eq(storedValues.key, key);
   return {
     async readValue() {
-      const [row] = await database.runQuery((connection) => connection.select().from(storedValues).where(hasKey));
-      return row ? (row.value as Value) : null;
+      try {
+        const [row] = await database.runQuery((connection) => connection.select().from(storedValues).where(hasKey));
+        return row ? (row.value as Value) : null;
+      } catch (error) {
+        console.error(`stored value ${key} is unreadable`, error);
+        return null;
+      }
     },
-    async writeValue(value) {
-      await database.runQuery((connection) =>
+    async writeValue(value, commitWrite = database.runQuery) {
+      await commitWrite((connection) =>
         connection
           .insert(storedValues)
           .values({ key, value })

@@ -4,8 +4,9 @@ export async function executeTransaction<Result>(
   driver: SqlDriver,
   callback: () => PromiseLike<Result>,
 ): Promise<Result> {
-  await driver.executeSql('BEGIN IMMEDIATE');
   try {
+    // BEGIN fails if an earlier ROLLBACK failed. The ROLLBACK below then ends that transaction.
+    await driver.executeSql('BEGIN IMMEDIATE');
     const result = await callback();
     await driver.executeSql('COMMIT');
     return result;

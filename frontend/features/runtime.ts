@@ -67,6 +67,7 @@ export async function createRuntime(services: Services) {
       guidance,
       recording,
       fileImport,
+      routeSearch,
       uploads,
       sensors,
       offlinePacks,

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { AlertType } from '../../services/alert-player';
 import type { ScheduledNotification } from '../../services/notifier';
 import type { FeatureContext } from '../feature-context';
+import { createOutputRunner, logOutputFailure } from './output-runner';
 import { formatSpokenDuration } from './spoken-text';
 
 export interface Alert {
@@ -21,69 +22,72 @@ const POSTPONE_STEP_MS = 30_000;
 
 export type AlertsController = Awaited<ReturnType<typeof createAlertsController>>;
 
-function logFailure(error: unknown): void {
-  console.warn('alert output failed', error);
-}
-
-/** No method rejects or uses storage, so a failing output or a full disk never interrupts the caller. */
-export async function createAlertsController({ services, settings, deviceStore }: FeatureContext) {
+/** No caller waits for an output, so one that fails or hangs cannot hold up the fix queue. */
+export async function createAlertsController(context: FeatureContext) {
+  const { services, settings, deviceStore } = context;
   const { alertPlayer, notifier } = services;
   const scheduledTimesMs = new Map<string, number>();
   const notificationIds = new Set<string>();
-  // Keeps a cancellation behind the request that it cancels.
-  const enqueueNotifierCall = pLimit(1);
+  const runOutput = createOutputRunner(context);
+  const enqueueTask = pLimit(1);
+
+  /** The queue keeps a cancellation behind the request that it cancels. */
+  function enqueueNotifierCall(callNotifier: () => Promise<void>): void {
+    void enqueueTask(runOutput, callNotifier);
+  }
 
   /** Plays sound, vibration and speech as the settings allow. */
-  async function playAlert({ type, title, body, spokenText = title, notificationId = type }: Alert): Promise<void> {
+  function playAlert({ type, title, body, spokenText = title, notificationId = type }: Alert): void {
     const { isAlertSoundEnabled, isAlertVibrationEnabled, isSpeechEnabled } = settings.store.getState();
-    await alertPlayer
-      .playSignal({
+    void runOutput(() =>
+      alertPlayer.playSignal({
         type,
         hasSound: isAlertSoundEnabled,
         hasVibration: isAlertVibrationEnabled,
         spokenText: isSpeechEnabled ? spokenText : null,
-      })
-      .catch(logFailure);
+      }),
+    );
     if (deviceStore.getState().isForeground) return;
     notificationIds.add(notificationId);
-    await enqueueNotifierCall(() => notifier.showNotification({ id: notificationId, title, body })).catch(logFailure);
+    enqueueNotifierCall(() => notifier.showNotification({ id: notificationId, title, body }));
   }
 
   /** Says "Kilometer 3, 12 minutes 5 seconds" if spoken alerts are on. The first split has `splitNumber` 1. */
-  async function speakSplit({ splitNumber, durationS }: { splitNumber: number; durationS: number }): Promise<void> {
+  function speakSplit({ splitNumber, durationS }: { splitNumber: number; durationS: number }): void {
     const { isSpeechEnabled, units } = settings.store.getState();
     if (!isSpeechEnabled) return;
     const text = t(`alerts.spoken.split.${units}`, { splitNumber, duration: formatSpokenDuration(durationS) });
-    await alertPlayer.speakText(text).catch(logFailure);
+    void runOutput(() => alertPlayer.speakText(text));
   }
 
   /** Replaces the notification with the same `id`. The system shows it even if the process has ended. */
-  async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
+  function scheduleNotification(notification: ScheduledNotification): void {
     notificationIds.add(notification.id);
     scheduledTimesMs.set(notification.id, notification.timeMs);
-    await enqueueNotifierCall(() => notifier.scheduleNotification(notification)).catch(logFailure);
+    enqueueNotifierCall(() => notifier.scheduleNotification(notification));
   }
 
   /** `scheduleNotification` for a call on every fix. The notification can be up to 30 s earlier than `timeMs`. */
-  async function postponeNotification(notification: ScheduledNotification): Promise<void> {
+  function postponeNotification(notification: ScheduledNotification): void {
     const scheduledTimeMs = scheduledTimesMs.get(notification.id) ?? -Infinity;
-    if (Math.abs(notification.timeMs - scheduledTimeMs) >= POSTPONE_STEP_MS) await scheduleNotification(notification);
+    if (Math.abs(notification.timeMs - scheduledTimeMs) >= POSTPONE_STEP_MS) scheduleNotification(notification);
   }
 
   /** Removes a scheduled or shown notification, also one from an earlier process. */
-  async function cancelNotification(id: string): Promise<void> {
+  function cancelNotification(id: string): void {
     notificationIds.delete(id);
     scheduledTimesMs.delete(id);
-    await enqueueNotifierCall(() => notifier.cancelNotification(id)).catch(logFailure);
+    enqueueNotifierCall(() => notifier.cancelNotification(id));
   }
 
   /** Call it from the tap that starts background work. The system prompts only once. */
   async function requestNotificationPermission(): Promise<void> {
-    await notifier.requestPermission().catch(logFailure);
+    await notifier.requestPermission().catch(logOutputFailure);
   }
 
   async function wipeData(): Promise<void> {
-    await Promise.all([...notificationIds].map(cancelNotification));
+    notificationIds.forEach(cancelNotification);
+    await enqueueTask(() => {});
   }
 
   return {

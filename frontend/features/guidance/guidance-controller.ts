@@ -49,8 +49,14 @@ export async function createGuidanceController(context: FeatureContext, dependen
   }
 
   async function restoreSession(checkpoint: GuidanceCheckpoint): Promise<void> {
-    const route = await loadRoute(checkpoint.routeId, checkpoint.isReversed).catch(context.toasts.showError);
-    await replaceSession(route ? { ...checkpoint, route } : null);
+    try {
+      const route = await loadRoute(checkpoint.routeId, checkpoint.isReversed);
+      await replaceSession(route ? { ...checkpoint, route } : null);
+    } catch (error) {
+      // The checkpoint stays for the next start, and the scheduled notification tells the user that alerts stopped.
+      store.setState(store.getInitialState());
+      context.toasts.showError(error);
+    }
   }
 
   /** Does nothing while idle. */

@@ -49,10 +49,10 @@ export function createSessionRunner(
     const wasFollowing = session?.isPaused === false;
     publishSession(nextSession);
     await saveSession();
-    if (!wasFollowing && isSignalWatched()) await signalWatchdog.restartTimeout(clock.getNowMs());
+    if (!wasFollowing && isSignalWatched()) signalWatchdog.restartTimeout(clock.getNowMs());
     if (nextSession && !nextSession.isPaused) return;
-    await signalWatchdog.disarmWatchdog();
-    await alerts.cancelNotification(ROUTE_NOTIFICATION_ID);
+    signalWatchdog.disarmWatchdog();
+    alerts.cancelNotification(ROUTE_NOTIFICATION_ID);
   }
 
   /** A running recording warns of lost GPS itself. */
@@ -64,8 +64,8 @@ export function createSessionRunner(
   async function warnOfSunset(): Promise<void> {
     const { progress, arrival } = store.getState();
     if (!session?.destination || session.hasWarnedOfSunset || arrival || !progress?.missedSunsetMs) return;
-    const alert = describeSunsetAlert(session.destination.waypoint, progress.missedSunsetMs);
-    await Promise.all([alerts.playAlert(alert), replaceSession({ ...session, hasWarnedOfSunset: true })]);
+    alerts.playAlert(describeSunsetAlert(session.destination.waypoint, progress.missedSunsetMs));
+    await replaceSession({ ...session, hasWarnedOfSunset: true });
   }
 
   async function applyFix(fix: Fix): Promise<void> {
@@ -75,17 +75,17 @@ export function createSessionRunner(
     publishSession(result.session);
     for (const alert of result.alerts) {
       const course = location.store.getState();
-      await alerts.playAlert(describeAlert(alert, result.session.route.name, currentSettings.units, course));
+      alerts.playAlert(describeAlert(alert, result.session.route.name, currentSettings.units, course));
     }
     await warnOfSunset();
     const nowMs = clock.getNowMs();
-    if (isSignalWatched()) await signalWatchdog.restartTimeout(nowMs);
+    if (isSignalWatched()) signalWatchdog.restartTimeout(nowMs);
     if (result.alerts.length > 0 || Math.abs(nowMs - savedAtMs) >= CHECKPOINT_INTERVAL_MS) await saveSession();
   }
 
-  scheduler.addTask(async function superviseGuidance(nowMs) {
+  scheduler.addTask(function superviseGuidance(nowMs) {
     if (session && Math.abs(nowMs - publishedAtMs) >= REFRESH_INTERVAL_MS) publishSession(session);
-    await signalWatchdog.checkSignal(nowMs, isSignalWatched());
+    signalWatchdog.checkSignal(nowMs, isSignalWatched());
   });
 
   return { store, getSession: () => session, replaceSession, applyFix };

@@ -17,23 +17,23 @@ export function createSignalWatchdog(alerts: AlertsController) {
     return { title: t('guidance.signalLost.title'), body: t('guidance.signalLost.notification') };
   }
 
-  async function restartTimeout(nowMs: number): Promise<void> {
-    if (armedAtMs === null) await alerts.cancelNotification(NOTIFICATION_ID);
+  function restartTimeout(nowMs: number): void {
+    if (armedAtMs === null) alerts.cancelNotification(NOTIFICATION_ID);
     armedAtMs = nowMs;
-    await alerts.postponeNotification({ id: NOTIFICATION_ID, timeMs: nowMs + NOTIFICATION_DELAY_MS, ...getText() });
+    alerts.postponeNotification({ id: NOTIFICATION_ID, timeMs: nowMs + NOTIFICATION_DELAY_MS, ...getText() });
   }
 
   /** Also removes the notification of an earlier process. The next `restartTimeout` arms the watchdog again. */
-  async function disarmWatchdog(): Promise<void> {
+  function disarmWatchdog(): void {
     armedAtMs = null;
-    await alerts.cancelNotification(NOTIFICATION_ID);
+    alerts.cancelNotification(NOTIFICATION_ID);
   }
 
-  async function checkSignal(nowMs: number, isRequired: boolean): Promise<void> {
+  function checkSignal(nowMs: number, isRequired: boolean): void {
     if (armedAtMs === null) return;
     if (isRequired && nowMs - armedAtMs < SIGNAL_TIMEOUT_MS) return;
-    await disarmWatchdog();
-    if (isRequired) await alerts.playAlert({ type: 'warning', notificationId: NOTIFICATION_ID, ...getText() });
+    disarmWatchdog();
+    if (isRequired) alerts.playAlert({ type: 'warning', notificationId: NOTIFICATION_ID, ...getText() });
   }
 
   return { restartTimeout, disarmWatchdog, checkSignal };

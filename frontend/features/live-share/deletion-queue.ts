@@ -8,15 +8,22 @@ const QUEUE_KEY = 'live-share.pending-deletions';
 
 type PendingDeletion = Pick<LiveSession, 'id' | 'token' | 'expiresAtMs'>;
 
+async function readDeletions({ services }: FeatureContext): Promise<PendingDeletion[]> {
+  try {
+    return JSON.parse((await services.secretStorage.readSecret(QUEUE_KEY)) ?? '[]');
+  } catch (error) {
+    console.warn(`secret ${QUEUE_KEY} is unreadable`, error);
+    return [];
+  }
+}
+
 /** Repeats the DELETE of each stopped session until it succeeds or the session expires, across restarts and wipes. */
 export async function createDeletionQueue(context: FeatureContext, api: LiveShareApi) {
   const { secretStorage, clock } = context.services;
   const throttle = createRequestThrottle(context);
-  const storedQueue = await secretStorage.readSecret(QUEUE_KEY).catch((error: unknown) => {
-    console.warn(`secret ${QUEUE_KEY} is unreadable`, error);
-  });
+  const storedDeletions = await readDeletions(context);
   const store = createStore<{ deletions: PendingDeletion[]; isFirstAttempt: boolean }>(() => ({
-    deletions: JSON.parse(storedQueue ?? '[]'),
+    deletions: storedDeletions,
     isFirstAttempt: false,
   }));
 

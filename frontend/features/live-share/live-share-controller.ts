@@ -63,7 +63,7 @@ export async function createLiveShareController(context: FeatureContext, { locat
     throttle.resetThrottle();
     store.setState({ hasSendFailed: false, hasEnded: false });
     setSession(session);
-    await alerts.scheduleNotification({
+    alerts.scheduleNotification({
       id: END_NOTIFICATION_ID,
       timeMs: session.expiresAtMs - END_WARNING_MS,
       title: t('liveShare.endWarning.title', { timeSpan: formatTimeSpan(END_WARNING_MS / 1000) }),
@@ -79,7 +79,7 @@ export async function createLiveShareController(context: FeatureContext, { locat
   async function removeSession(): Promise<void> {
     setSession(null);
     await storage.deleteSession();
-    await alerts.cancelNotification(END_NOTIFICATION_ID);
+    alerts.cancelNotification(END_NOTIFICATION_ID);
   }
 
   async function handleSessionEnd(): Promise<void> {
@@ -87,7 +87,7 @@ export async function createLiveShareController(context: FeatureContext, { locat
     toasts.showToast({ message: t('liveShare.ended.title'), kind: 'info' });
     await removeSession();
     if (deviceStore.getState().isForeground) return;
-    await alerts.scheduleNotification({
+    alerts.scheduleNotification({
       id: END_NOTIFICATION_ID,
       timeMs: services.clock.getNowMs() + 1000,
       title: t('liveShare.ended.title'),

@@ -34,7 +34,8 @@ describe('queue', () => {
   });
 
   it('holds the next batch until the listeners have finished', async () => {
-    const { location, gps, timesS } = await startListening();
+    const { app, location, gps, timesS } = await startListening();
+    shiftClock(app, 2);
     location.subscribeToFixes('background', () => new Promise(() => {}));
     void gps.emitFixes(createFixes(1));
     void gps.emitFixes(createFixes(2));
@@ -52,6 +53,7 @@ describe('queue', () => {
 
   it('delivers fixes while a scheduled task hangs', async () => {
     const { app, gps, timesS } = await startListening();
+    shiftClock(app, 2);
     app.runtime.scheduler.addTask(() => new Promise(() => {}));
     void gps.emitFixes(createFixes(1));
     void gps.emitFixes(createFixes(2));

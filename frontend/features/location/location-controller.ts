@@ -15,6 +15,12 @@ const SIGNAL_TIMEOUT_MS = 20_000;
 /** The next fix waits for the returned promise, so a listener must not await the network. */
 export type FixListener = (fix: Fix) => void | Promise<void>;
 
+interface Consumer {
+  mode: LocationMode;
+  listener?: FixListener;
+  subscribedAtMs: number;
+}
+
 export type LocationController = Awaited<ReturnType<typeof createLocationController>>;
 
 export async function createLocationController(context: FeatureContext) {
@@ -28,17 +34,19 @@ export async function createLocationController(context: FeatureContext) {
     signal: 'off',
     fix: null,
   }));
-  const consumers = new Set<{ mode: LocationMode; listener?: FixListener }>();
+  const consumers = new Set<Consumer>();
   const permissionFlow = createPermissionFlow(locationProvider, store);
   const updateSwitch = createUpdateSwitch(context, getRequiredRequest);
   const enqueueFixes = createFixQueue(clock, deliverFix);
   let updateCourse = createCourseTracker();
   let lastDeliveryAtMs = 0;
   let isStartupComplete = false;
+  let hasAccessPollFailed = false;
 
   function getRequiredRequest(): LocationRequest | null {
     const { availability } = store.getState();
-    if (availability === 'undetermined' || availability === 'denied') return null;
+    // A failed poll at start-up must not stop a restored task, because the background cannot start it again.
+    if (availability === 'denied' || (availability === 'undetermined' && !hasAccessPollFailed)) return null;
     const { isBatterySaverEnabled } = settings.store.getState();
     if ([...consumers].some(({ mode }) => mode === 'background')) return { mode: 'background', isBatterySaverEnabled };
     const isWatching = consumers.size > 0 && deviceStore.getState().isForeground && availability !== 'servicesOff';
@@ -62,14 +70,24 @@ export async function createLocationController(context: FeatureContext) {
   }
 
   async function deliverFix(fix: Fix): Promise<void> {
-    await Promise.all([...consumers].map(({ listener }) => notifyListener(listener, fix)));
+    const isCurrent = clock.getNowMs() - fix.timeMs < SIGNAL_TIMEOUT_MS;
+    // The system answers a new request with its cached position, which can be hours old.
+    const recipients = [...consumers].filter(({ subscribedAtMs }) => isCurrent || fix.timeMs >= subscribedAtMs);
+    await Promise.all(recipients.map(({ listener }) => notifyListener(listener, fix)));
+    if (!isCurrent) return store.setState({ fix });
     lastDeliveryAtMs = clock.getNowMs();
     const quality = isAccurateFix(fix) ? 'good' : 'weak';
     store.setState(({ signal }) => ({ ...updateCourse(fix), fix, signal: signal === 'off' ? signal : quality }));
   }
 
-  function pollAccess(): Promise<void> {
-    return permissionFlow.refreshAccess().catch((error: unknown) => console.error('readAccess failed', error));
+  async function pollAccess(): Promise<void> {
+    try {
+      await permissionFlow.refreshAccess();
+      hasAccessPollFailed = false;
+    } catch (error) {
+      console.error('readAccess failed', error);
+      hasAccessPollFailed = true;
+    }
   }
 
   await pollAccess();
@@ -103,7 +121,7 @@ export async function createLocationController(context: FeatureContext) {
      * inaccurate ones (see `isAccurateFix`). Its failure affects no other listener. It asks for no permission.
      */
     subscribeToFixes(mode: LocationMode, listener?: FixListener): Unsubscribe {
-      const consumer = { mode, listener };
+      const consumer = { mode, listener, subscribedAtMs: clock.getNowMs() };
       consumers.add(consumer);
       void syncUpdates();
       return () => {

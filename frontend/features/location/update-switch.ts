@@ -14,7 +14,7 @@ export function createUpdateSwitch(
   const enqueueTask = pLimit(1);
   // The system can restore the updates of an earlier process.
   let appliedRequest: LocationRequest | null | 'unknown' = 'unknown';
-  let retryAtMs = Infinity;
+  let failedAtMs: number | null = null;
 
   async function applyRequiredRequest(): Promise<void> {
     const request = getRequiredRequest();
@@ -28,10 +28,10 @@ export function createUpdateSwitch(
 
   /** Never rejects: a failure is retried. */
   function syncUpdates(): Promise<void> {
-    retryAtMs = Infinity;
+    failedAtMs = null;
     return enqueueTask(applyRequiredRequest).catch((error: unknown) => {
       console.error('changing the location request failed', error);
-      retryAtMs = clock.getNowMs() + RETRY_INTERVAL_MS;
+      failedAtMs = clock.getNowMs();
     });
   }
 
@@ -42,7 +42,7 @@ export function createUpdateSwitch(
   }
 
   scheduler.addTask(async function retryLocationRequest(nowMs) {
-    if (nowMs >= retryAtMs) await syncUpdates();
+    if (failedAtMs !== null && Math.abs(nowMs - failedAtMs) >= RETRY_INTERVAL_MS) await syncUpdates();
   });
 
   return { syncUpdates, restartUpdates };

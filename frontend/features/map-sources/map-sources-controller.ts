@@ -3,7 +3,7 @@ import { isSourceLocked } from '@tarnway/core/tiles/map-source';
 import type { MapSource } from '@tarnway/core/tiles/types';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { createStoredValue } from '../../database/stored-value';
+import { createStoredValue, type CommitWrite } from '../../database/stored-value';
 import type { FeatureContext } from '../feature-context';
 import { createSourcePreviews } from './source-previews';
 
@@ -33,10 +33,13 @@ export async function createMapSourcesController({ services, database, settings 
   const store = createStore(() => initialState);
   const listCustomSources = () => store.getState().customSources;
 
-  function updateCustomSources(update: (current: readonly CustomSource[]) => CustomSource[]): Promise<void> {
+  function updateCustomSources(
+    update: (current: readonly CustomSource[]) => CustomSource[],
+    commitWrite?: CommitWrite,
+  ): Promise<void> {
     return enqueueUpdate(async () => {
       const customSources = update(listCustomSources());
-      await storedSources.writeValue(customSources);
+      await storedSources.writeValue(customSources, commitWrite);
       store.setState(buildState(customSources));
     });
   }
@@ -70,10 +73,12 @@ export async function createMapSourcesController({ services, database, settings 
   }
 
   /** Adds the sources of a backup, except those whose id exists. Rejects and adds none if one is invalid. */
-  async function restoreCustomSources(candidates: readonly unknown[]): Promise<void> {
+  async function restoreCustomSources(candidates: readonly unknown[], commitWrite?: CommitWrite): Promise<void> {
     const restored = customSourceSchema.array().parse(candidates);
-    await updateCustomSources((current) =>
-      [...current, ...restored].filter((source, index, all) => all.findIndex(({ id }) => id === source.id) === index),
+    await updateCustomSources(
+      (current) =>
+        [...current, ...restored].filter((source, index, all) => all.findIndex(({ id }) => id === source.id) === index),
+      commitWrite,
     );
   }
 

@@ -57,7 +57,10 @@ export async function createOfflinePacksController(
 ) {
   const { services, settings } = context;
   const repository = createOfflinePackRepository(context.database);
-  const rows = await repository.listPacks();
+  const rows = await repository.listPacks().catch((error: unknown) => {
+    context.toasts.showError(error);
+    return [];
+  });
   const restoredPacks = rows
     .filter((row) => !row.isHidden)
     .map(({ pack }): OfflinePack => (isPackPending(pack) ? { ...pack, state: 'queued' } : pack));

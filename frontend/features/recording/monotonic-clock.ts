@@ -14,9 +14,10 @@ export function createMonotonicClock(clock: Clock, minimumTimeMs: number) {
     return latestMs;
   }
 
+  /** A time from before the clock moved back would lie in the future, and block every later fix. */
   function convertSystemTime(systemTimeMs: number): number {
-    getNowMs();
-    return systemTimeMs + offsetMs;
+    const nowMs = getNowMs();
+    return Math.min(systemTimeMs + offsetMs, nowMs);
   }
 
   return { getNowMs, convertSystemTime };

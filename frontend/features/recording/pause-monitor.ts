@@ -22,7 +22,7 @@ export function startPauseMonitor({ store, location, sensors, alerts }: Recordin
   let alertCount = 0;
   let lastAlertAtMs = -Infinity;
 
-  async function detectMovement(fix: Fix): Promise<void> {
+  function detectMovement(fix: Fix): void {
     if (!isAccurateFix(fix)) return;
     origin ??= fix;
     distantFixCount = computeDistanceM(origin, fix) > MOVEMENT_RADIUS_M ? distantFixCount + 1 : 0;
@@ -32,7 +32,7 @@ export function startPauseMonitor({ store, location, sensors, alerts }: Recordin
     lastAlertAtMs = fix.timeMs;
     alertCount++;
     store.setState({ pauseMonitor: 'movementDetected' });
-    await alerts.playAlert({
+    alerts.playAlert({
       type: 'warning',
       title: t('recording.movingWhilePaused.title'),
       body: t('recording.movingWhilePaused.message'),
@@ -45,10 +45,10 @@ export function startPauseMonitor({ store, location, sensors, alerts }: Recordin
 
   return {
     isExpired: (nowMs: number) => nowMs - pausedAtMs >= GPS_OFF_TIMEOUT_MS,
-    async stopMonitor(): Promise<void> {
+    stopMonitor(): void {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       store.setState({ pauseMonitor: 'off' });
-      await alerts.cancelNotification(NOTIFICATION_ID);
+      alerts.cancelNotification(NOTIFICATION_ID);
     },
   };
 }

@@ -40,7 +40,7 @@ export async function createRecordingController(featureContext: FeatureContext, 
   /** After a start in the background, the watchdog notification is what tells the user about the interruption. */
   function cancelWatchdogOnceSeen(): void {
     const isSeen = deviceStore.getState().isForeground && store.getState().status === 'paused';
-    if (isSeen) void alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+    if (isSeen) alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
   }
 
   /** Asks for location first. Resolves to whether a recording exists afterwards. */
@@ -52,7 +52,10 @@ export async function createRecordingController(featureContext: FeatureContext, 
     await enqueueCommand(async () => {
       if (session) return;
       const fields = { id: services.generateId(), startedAtMs: services.clock.getNowMs() };
-      const activity = await trackRepository.createActivity({ ...fields, state: 'recording' });
+      // An earlier attempt can have failed after it created the row.
+      const activity =
+        (await trackRepository.findUnfinishedActivity()) ??
+        (await trackRepository.createActivity({ ...fields, state: 'recording' }));
       session = await openRecordingSession(context, checkpoint, activity);
       await session.resumeSession();
     });

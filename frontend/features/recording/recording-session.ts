@@ -49,7 +49,7 @@ export async function openRecordingSession(
   }
 
   function stopPauseMonitor(): void {
-    void pauseMonitor?.stopMonitor();
+    pauseMonitor?.stopMonitor();
     pauseMonitor = null;
   }
 
@@ -65,7 +65,8 @@ export async function openRecordingSession(
     stopPauseMonitor();
     writer.setActivityState('recording');
     publishStatus();
-    await Promise.all([writer.commitOrReportFault(), recorder.runScheduledWork()]);
+    recorder.runScheduledWork();
+    await writer.commitOrReportFault();
   }
 
   async function pauseSession(): Promise<void> {
@@ -78,7 +79,7 @@ export async function openRecordingSession(
     const nowMs = trackClock.getNowMs();
     if (pauseMonitor?.isExpired(nowMs)) stopPauseMonitor();
     if (nowMs - writer.getOldestPendingTimeMs() >= MAX_COMMIT_DELAY_MS) await writer.commitOrReportFault();
-    await recorder?.runScheduledWork();
+    recorder?.runScheduledWork();
   }
 
   return {

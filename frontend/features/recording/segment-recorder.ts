@@ -18,7 +18,7 @@ export interface SegmentOffset {
 interface SessionParts {
   writer: TrackWriter;
   trackClock: MonotonicClock;
-  announceSplit(): Promise<void>;
+  announceSplit(): void;
 }
 
 export type SegmentRecorder = ReturnType<typeof startSegmentRecorder>;
@@ -51,10 +51,11 @@ export function startSegmentRecorder(context: RecordingContext, parts: SessionPa
     const sensorValues = sensors.getSensorValues(services.clock.getNowMs());
     const keptFix = builder.addFix({ ...fix, timeMs }, sensorValues, settings.store.getState().gpsIntervalS);
     if (!keptFix) return;
-    await Promise.all([writer.commitOrReportFault(), signalMonitor.handleKeptFix(fix.timeMs)]);
+    signalMonitor.handleKeptFix(fix.timeMs);
+    await writer.commitOrReportFault();
     latestMotion = { motion: updateMotion(keptFix), timeMs };
     publishLiveValues();
-    await announceSplit();
+    announceSplit();
   }
 
   const subscriptions = [
@@ -64,14 +65,14 @@ export function startSegmentRecorder(context: RecordingContext, parts: SessionPa
   ];
 
   return {
-    async runScheduledWork(): Promise<void> {
+    runScheduledWork(): void {
       publishLiveValues();
-      await signalMonitor.checkSignal(services.clock.getNowMs());
+      signalMonitor.checkSignal(services.clock.getNowMs());
     },
     /** Hands the closing records to the writer. The caller commits them. */
     stopRecorder(): SegmentOffset {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      void signalMonitor.stopMonitor();
+      signalMonitor.stopMonitor();
       const endMs = trackClock.getNowMs();
       return { ...builder.closeSegment(endMs), elapsedMs: offset.elapsedMs + endMs - startMs };
     },

@@ -11,38 +11,38 @@ export function createSignalMonitor({ store, alerts, services: { clock } }: Reco
   const watchdogText = { title: t('recording.watchdog.title'), body: t('recording.watchdog.message') };
   let lastFixAtMs = clock.getNowMs();
 
-  async function clearSignalLoss(): Promise<void> {
+  function clearSignalLoss(): void {
     if (store.getState().signalLostAtMs === null) return;
     store.setState({ signalLostAtMs: null });
-    await alerts.cancelNotification(SIGNAL_NOTIFICATION_ID);
+    alerts.cancelNotification(SIGNAL_NOTIFICATION_ID);
   }
 
-  async function handleKeptFix(timeMs: number): Promise<void> {
+  function handleKeptFix(timeMs: number): void {
     const endMs = Math.min(timeMs, clock.getNowMs());
     if (endMs - lastFixAtMs >= SIGNAL_LOSS_TIMEOUT_MS) {
       store.setState({ gap: { cause: 'signalLoss', startMs: lastFixAtMs, endMs } });
       // It may have been shown meanwhile. The next `checkSignal` schedules it again.
-      void alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+      alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
     }
     lastFixAtMs = endMs;
-    await clearSignalLoss();
+    clearSignalLoss();
   }
 
   /** The system shows it when no code runs any more: the process has ended, or no event wakes it. */
-  function postponeWatchdog(nowMs: number): Promise<void> {
-    return alerts.postponeNotification({
+  function postponeWatchdog(nowMs: number): void {
+    alerts.postponeNotification({
       ...watchdogText,
       id: WATCHDOG_NOTIFICATION_ID,
       timeMs: nowMs + WATCHDOG_TIMEOUT_MS,
     });
   }
 
-  async function reportSignalLoss(nowMs: number): Promise<void> {
+  function reportSignalLoss(nowMs: number): void {
     // The system clock can move back.
     lastFixAtMs = Math.min(lastFixAtMs, nowMs);
     if (nowMs - lastFixAtMs < SIGNAL_LOSS_TIMEOUT_MS || store.getState().signalLostAtMs !== null) return;
     store.setState({ signalLostAtMs: lastFixAtMs });
-    await alerts.playAlert({
+    alerts.playAlert({
       type: 'warning',
       title: t('recording.signalLost.title'),
       body: t('recording.signalLost.message'),
@@ -52,7 +52,13 @@ export function createSignalMonitor({ store, alerts, services: { clock } }: Reco
 
   return {
     handleKeptFix,
-    checkSignal: (nowMs: number) => Promise.all([postponeWatchdog(nowMs), reportSignalLoss(nowMs)]),
-    stopMonitor: () => Promise.all([clearSignalLoss(), alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID)]),
+    checkSignal(nowMs: number): void {
+      postponeWatchdog(nowMs);
+      reportSignalLoss(nowMs);
+    },
+    stopMonitor(): void {
+      clearSignalLoss();
+      alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+    },
   };
 }

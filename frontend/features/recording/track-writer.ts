@@ -46,18 +46,18 @@ export async function createTrackWriter(
     await checkpoint.saveCheckpointIfDue(activity.id, liveTrack);
   }
 
-  async function clearFault(): Promise<void> {
+  function clearFault(): void {
     if (!store.getState().storageFault) return;
     store.setState({ storageFault: null });
-    await alerts.cancelNotification(NOTIFICATION_ID);
+    alerts.cancelNotification(NOTIFICATION_ID);
   }
 
-  async function reportFault(error: unknown): Promise<void> {
+  function reportFault(error: unknown): void {
     if (store.getState().storageFault) return;
     const storageFault = isDiskFullError(error) ? 'diskFull' : 'writeFailed';
     if (storageFault === 'writeFailed') console.error('appendToTrack failed', error);
     store.setState({ storageFault });
-    await alerts.playAlert({
+    alerts.playAlert({
       type: 'warning',
       title: t(`recording.storageFault.${storageFault}`),
       body: t('recording.storageFault.message'),
@@ -71,7 +71,7 @@ export async function createTrackWriter(
       while (pendingRecords.length > 0 || (requiredState && requiredState !== activity.state)) {
         await commitTransaction();
       }
-      await clearFault();
+      clearFault();
     });
   }
 

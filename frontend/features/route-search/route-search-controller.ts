@@ -8,6 +8,7 @@ import {
 } from '@tarnway/core/api/search';
 import type { LatLon } from '@tarnway/core/geo/types';
 import { t } from 'i18next';
+import pLimit from 'p-limit';
 import { BackendError, createBackendClient } from '../backend-client/backend-client';
 import { UserError } from '../errors/user-error';
 import type { FeatureContext } from '../feature-context';
@@ -34,6 +35,7 @@ function throwSaveError(error: unknown): never {
 
 export async function createRouteSearchController(context: FeatureContext, { routes }: { routes: RoutesController }) {
   const { sendRequest } = createBackendClient(context, REQUEST_TIMEOUT_MS);
+  const enqueueSave = pLimit(1);
 
   /** Maps the catalog id of each saved result to the id of its route. */
   async function readSavedRouteIds(): Promise<Map<string, string>> {
@@ -63,8 +65,10 @@ export async function createRouteSearchController(context: FeatureContext, { rou
       return sendRequest({ path, signal }, routesResponseSchema);
     },
     /** Stores the full geometry and waypoints of a result, once. Resolves to the id of the saved route. */
-    async saveRoute(catalogId: string): Promise<string> {
-      return (await readSavedRouteIds()).get(catalogId) ?? downloadRoute(catalogId);
+    saveRoute(catalogId: string): Promise<string> {
+      return enqueueSave(async () => (await readSavedRouteIds()).get(catalogId) ?? downloadRoute(catalogId));
     },
+    /** Waits for a running save, so that the wipe of the routes includes its result. */
+    wipeData: () => enqueueSave(() => {}),
   };
 }

@@ -117,7 +117,7 @@ export async function createSensorsController(context: FeatureContext) {
     await loadPairedSensors();
   }
 
-  await loadPairedSensors();
+  await loadPairedSensors().catch(context.toasts.showError);
   scheduler.addTask(function updateSensors() {
     connections.forEach((connection) => connection.updateConnection());
     publishValues();

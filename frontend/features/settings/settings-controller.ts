@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from '../../database/database';
-import { createStoredValue } from '../../database/stored-value';
+import { createStoredValue, type CommitWrite } from '../../database/stored-value';
 import type { Configuration } from '../../services/configuration';
 import { settingsSchema, type Settings } from './settings-schema';
 
@@ -15,9 +15,9 @@ export async function createSettingsController(database: Database, configuration
   const enqueueUpdate = pLimit(1);
 
   /** Stores `changes`, then publishes them. Rejects and changes nothing if a value is outside its range. */
-  function updateSettings(changes: Partial<Settings>): Promise<void> {
+  function updateSettings(changes: Partial<Settings>, commitWrite?: CommitWrite): Promise<void> {
     return enqueueUpdate(async () => {
-      await storedSettings.writeValue(settingsSchema.parse({ ...store.getState(), ...changes }));
+      await storedSettings.writeValue(settingsSchema.parse({ ...store.getState(), ...changes }), commitWrite);
       store.setState(changes);
     });
   }
