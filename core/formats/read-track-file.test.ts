@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 import { describe, expect, it } from 'vitest';
+import { scaleRunCount } from '../../dev/testing/run-count';
 import { FileError } from './file-error';
 import { readTrackFile } from './read-track-file';
 
@@ -64,7 +65,7 @@ describe.each(SAMPLES)('readTrackFile with %s', (format, sample) => {
         for (const [offset, deleteCount, insertedBytes] of edits) bytes.splice(offset, deleteCount, ...insertedBytes);
         await expectRefusalOrValidResult(Uint8Array.from(bytes));
       }),
-      { seed: 1, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 1000) },
+      { seed: 1, numRuns: scaleRunCount(1000) },
     );
   });
 });
@@ -79,7 +80,7 @@ describe('readTrackFile', () => {
         document,
         async (value) => void (await expectRefusalOrValidResult(Buffer.from(JSON.stringify(value)))),
       ),
-      { seed: 1, numRuns: 200 },
+      { seed: 1, numRuns: scaleRunCount(200) },
     );
   });
 

@@ -29,7 +29,8 @@ export async function createRoutesController(
   const repository = createRouteRepository(database);
   const store = createStore(() => ({ revision: 0 }));
   const changeListeners = new Set<(change: RouteChange) => void | Promise<void>>();
-  const enqueueReversal = pLimit(1);
+  /** Serializes the long writes, so that none outlasts a wipe. */
+  const enqueueWrite = pLimit(1);
   const creator = createRouteCreator(context, incrementRevision);
 
   function incrementRevision(): void {
@@ -93,6 +94,8 @@ export async function createRoutesController(
           await writeChunk(chunk);
           await services.clock.yieldToEventLoop();
         }
+        // A wipe can have deleted the route and the start of the file meanwhile.
+        if (!(await repository.readRouteOverview(routeId))) throw new UserError(t('routes.missing.title'));
       },
     });
   }
@@ -107,7 +110,8 @@ export async function createRoutesController(
     readRouteOverview: repository.readRouteOverview,
     // Guidance reads a route while timers are frozen, so this must not wait for one.
     readRoute: (routeId) => repository.readRoute(routeId),
-    createRouteFromActivity,
+    createRoute: (route, waypointFields) => enqueueWrite(creator.createRoute, route, waypointFields),
+    createRouteFromActivity: (activityId) => enqueueWrite(createRouteFromActivity, activityId),
     deleteRoute,
     exportRoute,
     async renameRoute(routeId, name) {
@@ -115,7 +119,7 @@ export async function createRoutesController(
       await emitChange({ routeId, type: 'renamed' });
     },
     async reverseRoute(routeId) {
-      await enqueueReversal(reverseRoute, routeId);
+      await enqueueWrite(reverseRoute, routeId);
       await emitChange({ routeId, type: 'reversed' });
     },
     subscribeToChanges(listener) {
@@ -123,7 +127,7 @@ export async function createRoutesController(
       return () => void changeListeners.delete(listener);
     },
     async wipeData() {
-      await repository.deleteAllRoutes();
+      await enqueueWrite(repository.deleteAllRoutes);
       incrementRevision();
     },
   };
