@@ -28,8 +28,6 @@ export const routeSearch = {
   saveLabel: 'Save {{name}}',
   saved: 'Saved',
   openLabel: 'Saved. Open {{name}}',
-  savedToast: 'Saved to Routes',
-  open: 'Open',
   routeGone: 'This route is no longer listed. Search again.',
   mapCredit: 'Maps {{attribution}}',
   routeCredit: 'Routes © OpenStreetMap contributors (ODbL)',

@@ -5,7 +5,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Flex';
+import { Icon } from '../../components/Icon';
 import { StaticMapPreview } from '../../components/map/StaticMapPreview';
+import { Pill } from '../../components/Pill';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -23,30 +25,10 @@ interface RouteResultCardProps {
   savedRouteId: string | undefined;
 }
 
-function SaveButton({ result: { id, name }, savedRouteId }: RouteResultCardProps) {
+function SaveButton({ result: { id, name } }: Pick<RouteResultCardProps, 'result'>) {
   const { t } = useTranslation();
-  const { routeSearch, toasts } = useRuntime();
-  const navigation = useAppNavigation();
-  const openRoute = (routeId: string) => navigation.navigate('RouteDetail', { routeId });
-  const [saveRoute, isSaving] = useAsyncAction(async () => {
-    const routeId = await routeSearch.saveRoute(id);
-    const action = { label: t('routeSearch.open'), onPress: () => openRoute(routeId) };
-    toasts.showToast({ message: t('routeSearch.savedToast'), action });
-  });
-
-  if (savedRouteId) {
-    return (
-      <Button
-        size="small"
-        variant="tinted"
-        tone="success"
-        icon="checkmark"
-        label={t('routeSearch.saved')}
-        accessibilityLabel={t('routeSearch.openLabel', { name })}
-        onPress={() => openRoute(savedRouteId)}
-      />
-    );
-  }
+  const { routeSearch } = useRuntime();
+  const [saveRoute, isSaving] = useAsyncAction(() => routeSearch.saveRoute(id));
   return (
     <Button
       size="small"
@@ -60,14 +42,27 @@ function SaveButton({ result: { id, name }, savedRouteId }: RouteResultCardProps
   );
 }
 
+function SavedMark() {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <Pill icon="checkmark" tone="success" label={t('routeSearch.saved')} />
+      <Icon name="chevron-forward" size={18} tone="neutral" />
+    </Row>
+  );
+}
+
+/** Once the result is saved, the whole card opens its route. */
 export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatDistance } = useFormatter();
   const previewWidth = useIsNarrowScreen() ? 92 : 128;
   const { name, geometry, lengthM, ascentM, distanceM } = result;
   const distanceKey = distanceM < MIN_DISPLAYED_DISTANCE_M ? 'passesHere' : 'passesAt';
+  const openRoute = savedRouteId ? () => navigation.navigate('RouteDetail', { routeId: savedRouteId }) : undefined;
   return (
-    <Card variant="flush" style={styles.card}>
+    <Card variant="flush" label={t('routeSearch.openLabel', { name })} style={styles.card} onPress={openRoute}>
       <StaticMapPreview segments={[geometry]} style={{ width: previewWidth }} />
       <Column isFlexible gap="xs" style={styles.body}>
         <AppText variant="label" numberOfLines={3}>
@@ -78,7 +73,7 @@ export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) 
           <AppText variant="caption" tone="neutral" style={styles.distance}>
             {t(`routeSearch.${distanceKey}`, { distance: formatDistance(distanceM).text })}
           </AppText>
-          <SaveButton result={result} savedRouteId={savedRouteId} />
+          {savedRouteId ? <SavedMark /> : <SaveButton result={result} />}
         </Row>
       </Column>
     </Card>
