@@ -5,6 +5,8 @@ import productionConfig, { PRODUCTION_ONLY_PLUGIN } from '../frontend/app.config
 
 const config: ExpoConfig = {
   ...productionConfig,
+  // The CLI opens the app by the scheme `exp+<slug>`, which an installed release must not share.
+  slug: `${productionConfig.slug}-dev`,
   platforms: ['android', 'ios', 'web'],
   // A separate app id keeps a development build away from the data of an installed release.
   ios: { ...productionConfig.ios, bundleIdentifier: `${productionConfig.ios?.bundleIdentifier}.dev` },

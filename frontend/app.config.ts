@@ -54,6 +54,10 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    // An app built with the iOS 27 SDK terminates at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // A right-to-left layout swaps `left` and `right`, which would mirror the compass and the download area.
+    ['expo-localization', { supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
     [
       'expo-location',

@@ -42,6 +42,8 @@ function checkInfoPlist(infoPlist: InfoPlist): void {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(new Set(usageKeys), new Set(EXPECTED_IOS_USAGE_KEYS));
   assert.deepEqual(new Set(infoPlist.UIBackgroundModes as string[]), new Set(EXPECTED_IOS_BACKGROUND_MODES));
+  assert.ok(infoPlist.UIApplicationSceneManifest, 'the iOS 27 SDK requires UIApplicationSceneManifest');
+  assert.equal(infoPlist.ExpoLocalization_supportsRTL, false, 'ExpoLocalization_supportsRTL must be false');
 }
 
 /** Throws if the production manifest or Info.plist has a missing or surplus permission. */
