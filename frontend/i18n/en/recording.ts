@@ -22,6 +22,8 @@ export const recording = {
     discardMessage: 'Your track of {{distance}} will be deleted. This can’t be undone.',
     keep: 'Keep it',
     discarded: 'Recording discarded',
+    stopSharing: 'Stop sharing my position',
+    sharingStoppedOffline: 'Sharing stopped. Your last position is erased once you’re online.',
   },
   dayPeriods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' },
   defaultNames: {

@@ -70,6 +70,8 @@ export function GuidanceHeading() {
   const isNarrowScreen = useIsNarrowScreen();
   const [openModal, setOpenModal] = useState<'alerts' | 'stop' | null>(null);
   const [stopGuidance] = useAsyncAction(useRuntime().guidance.stopGuidance);
+  const hasArrived = useGuidanceState((state) => state.arrival === 'routeEnd');
+  const requestStop = () => (hasArrived ? stopGuidance() : setOpenModal('stop'));
   const closeModal = () => setOpenModal(null);
   const size = isNarrowScreen ? 'small' : 'medium';
   return (
@@ -81,7 +83,7 @@ export function GuidanceHeading() {
         label={t('guidance.alertSettings')}
         onPress={() => setOpenModal('alerts')}
       />
-      <RoundButton size={size} icon="close" label={t('guidance.stop.action')} onPress={() => setOpenModal('stop')} />
+      <RoundButton size={size} icon="close" label={t('guidance.stop.action')} onPress={requestStop} />
       <Sheet isOpen={openModal === 'alerts'} title={t('alerts.settings.title')} onClose={closeModal}>
         <AlertSettings />
       </Sheet>

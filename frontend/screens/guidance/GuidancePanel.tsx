@@ -8,7 +8,10 @@ import { Skeleton } from '../../components/Skeleton';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { OvernightRow } from '../recording/OvernightRow';
 import { RecordingStrip } from '../recording/RecordingStrip';
+import { RecordingTiles } from '../recording/RecordingTiles';
+import { useRecordingStatus } from '../recording/useRecordingControls';
 import { BacktrackButton } from './BacktrackButton';
 import { DestinationRow } from './DestinationRow';
 import { GuidanceHeading } from './GuidanceHeading';
@@ -27,6 +30,7 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
   const { t } = useTranslation();
   const { guidance } = useRuntime();
   const isNarrowScreen = useIsNarrowScreen();
+  const recordingStatus = useRecordingStatus();
   const route = useGuidanceState((state) => state.route);
   const isPaused = useGuidanceState((state) => state.status === 'paused');
   const hasArrived = useGuidanceState((state) => state.arrival === 'routeEnd');
@@ -45,7 +49,7 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
   const footer = (
     <>
       <Divider />
-      <RecordingStrip />
+      <RecordingStrip hasStopButton={isExpanded || hasArrived} />
     </>
   );
   return (
@@ -54,10 +58,12 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
       {isPaused && (
         <Button icon="navigate" label={t('guidance.resume')} onPress={() => runAndCollapse(guidance.resumeGuidance)} />
       )}
+      {isPaused && recordingStatus === 'paused' && <OvernightRow />}
       {!hasArrived && (isExpanded || !isPaused) && <GuidanceStatistics />}
       {(isExpanded || !isNarrowScreen) && <GuidanceProfile route={route} />}
       {isExpanded && (
         <>
+          {recordingStatus === 'recording' && <RecordingTiles />}
           <InsetList>
             <DestinationRow />
             {!isPaused && (

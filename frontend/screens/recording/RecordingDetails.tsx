@@ -1,29 +1,18 @@
-import type { SensorType } from '@tarnway/core/gatt/profiles';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { AreaChart } from '../../components/chart/AreaChart';
 import { Column, Row } from '../../components/Flex';
-import { Grid } from '../../components/Grid';
-import { LiveValueTile } from '../../components/live-values/LiveValueTile';
-import { useLiveValue, type LiveValueId } from '../../components/live-values/useLiveValue';
+import { useLiveValue } from '../../components/live-values/useLiveValue';
 import { ValueText } from '../../components/ValueText';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { BacktrackButton } from '../guidance/BacktrackButton';
+import { RecordingTiles } from './RecordingTiles';
 
-const TILE_COUNT = 6;
 const PROFILE_HEIGHT = 60;
 const MIN_PROFILE_SPAN_M = 30;
-
-const SENSOR_TILES: { id: LiveValueId; sensorTypes: SensorType[] }[] = [
-  { id: 'hr', sensorTypes: ['hr'] },
-  { id: 'cadence', sensorTypes: ['cadenceSpeed', 'power'] },
-  { id: 'power', sensorTypes: ['power'] },
-];
-/** They complete the row of sensor tiles. */
-const FILLER_TILE_IDS: LiveValueId[] = ['avgPace', 'maxSpeed', 'descent'];
 
 function LeadingDistance() {
   const { label, measurement } = useLiveValue('distance');
@@ -35,22 +24,6 @@ function LeadingDistance() {
       </AppText>
       <ValueText measurement={measurement} size={isNarrow ? 'display' : 'hero'} />
     </Column>
-  );
-}
-
-function LiveTiles() {
-  const sensorTileIds = useStoreValue(useRuntime().sensors.store, ({ pairedSensors }) =>
-    SENSOR_TILES.filter(({ sensorTypes }) => pairedSensors.some(({ type }) => sensorTypes.includes(type))).map(
-      ({ id }) => id,
-    ),
-  );
-  const tileIds: LiveValueId[] = ['duration', 'speed', 'elevation', ...sensorTileIds, ...FILLER_TILE_IDS];
-  return (
-    <Grid>
-      {tileIds.slice(0, TILE_COUNT).map((id) => (
-        <LiveValueTile key={id} id={id} />
-      ))}
-    </Grid>
   );
 }
 
@@ -89,7 +62,7 @@ export function RecordingDetails() {
   return (
     <>
       <LeadingDistance />
-      <LiveTiles />
+      <RecordingTiles />
       <Column gap="xs">
         <Row justify="space-between">
           <AppText variant="caption" tone="neutral">

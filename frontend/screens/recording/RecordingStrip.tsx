@@ -5,6 +5,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { TitleBlock } from '../../components/TitleBlock';
 import { ValueText } from '../../components/ValueText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { SensorsPill } from '../sensors/SensorsPill';
 import { RecordButton } from './RecordButton';
 import { StatusPill } from './StatusPill';
 import { StopButton } from './StopButton';
@@ -20,8 +21,8 @@ function StripValue({ id }: { id: LiveValueId }) {
   );
 }
 
-/** The recording's state and controls in one row, for a panel that is about something else. */
-export function RecordingStrip() {
+/** The recording's state and controls in one row, for a panel that is about something else. A pause adds Stop. */
+export function RecordingStrip({ hasStopButton }: { hasStopButton: boolean }) {
   const { t } = useTranslation();
   const status = useRecordingStatus();
   const pauseButtonProps = usePauseButtonProps();
@@ -37,14 +38,17 @@ export function RecordingStrip() {
   }
   return (
     <Row>
-      <Column isFlexible gap="xs" align="flex-start">
-        <StatusPill variant="tinted" />
+      <Column isFlexible gap="xs">
+        <Row gap="xs" isWrapping>
+          <StatusPill variant="tinted" />
+          <SensorsPill />
+        </Row>
         <Row gap="md">
           <StripValue id="duration" />
           <StripValue id="distance" />
         </Row>
       </Column>
-      {status === 'paused' && <StopButton isRound />}
+      {(status === 'paused' || hasStopButton) && <StopButton isRound />}
       <RoundButton {...pauseButtonProps} />
     </Row>
   );

@@ -6,14 +6,17 @@ import { ACTIVITY_TYPE_ICONS } from '../../components/activity-type-icons';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Grid } from '../../components/Grid';
+import { InsetList } from '../../components/InsetList';
 import { LiveValueTile } from '../../components/live-values/LiveValueTile';
 import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { suggestActivityName, suggestActivityType } from '../../features/recording/suggest-label';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { DiscardDialog } from './DiscardDialog';
+import { useOutingEnd } from './useOutingEnd';
 
 /** Open while it is mounted. */
 export function StopSheet({ onClose }: { onClose(): void }) {
@@ -24,10 +27,12 @@ export function StopSheet({ onClose }: { onClose(): void }) {
   const [type, setType] = useState(() => suggestActivityType(statistics));
   const [typedName, setTypedName] = useState<string | null>(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const { guidanceSwitch, sharingSwitch, endOuting } = useOutingEnd();
   const defaultName = suggestActivityName(type, startedAtMs ?? services.clock.getNowMs());
   const [saveRecording, isSaving] = useAsyncAction(async () => {
     const activityId = await recording.saveRecording({ name: typedName?.trim() || defaultName, type });
     if (activityId) navigation.navigate('ActivityDetail', { activityId });
+    await endOuting();
   });
   const typeOptions = ACTIVITY_TYPES.map((value) => ({
     value,
@@ -75,6 +80,12 @@ export function StopSheet({ onClose }: { onClose(): void }) {
           selectedValue={type}
           onSelect={setType}
         />
+        {(guidanceSwitch || sharingSwitch) && (
+          <InsetList>
+            {guidanceSwitch && <SwitchRow icon="navigate" tone="route" {...guidanceSwitch} />}
+            {sharingSwitch && <SwitchRow icon="radio" {...sharingSwitch} />}
+          </InsetList>
+        )}
       </Sheet>
       {isDiscarding && <DiscardDialog onClose={() => setIsDiscarding(false)} />}
     </>
