@@ -71,6 +71,22 @@ test.describe('while recording a walk at 2 m/s', () => {
     expect(await panel.countRows('track_points')).toBe(100);
   });
 
+  test('offers battery help after an interruption on Android', async ({ page, phone, panel }) => {
+    await restartApp(page);
+    await tapButton(phone, 'Battery help');
+    await tapButton(phone, 'Open battery settings');
+
+    await expect(panel.getControl('System log')).toHaveText('Opened battery settings');
+  });
+
+  test('has the system notify the user when no fix reaches the app', async ({ panel }) => {
+    await panel.setChecked('Screen on', false);
+    await setGpsSignal(panel, 'Lost');
+    await panel.advanceSeconds(6 * 60);
+
+    await expect(panel.getControl('Notifications')).toContainText('Your recording may have stopped');
+  });
+
   test('reports a full disk until space is free', async ({ phone, panel }) => {
     await panel.selectOption('Storage', 'Full');
     await panel.advanceSeconds(3);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -6,25 +7,34 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { formatClockTime, formatTimeSpan } from '../../i18n/formatter';
 import { BackgroundWarning } from './BackgroundWarning';
+import { BatteryHelpSheet } from './BatteryHelpSheet';
 import { useLocationProblem } from './useLocationProblem';
 
 function GapBanner({ gap: { cause, startMs, endMs } }: { gap: RecordingGap }) {
   const { t } = useTranslation();
-  const [dismissGap] = useAsyncAction(useRuntime().recording.dismissGap);
+  const { recording, services } = useRuntime();
+  const [dismissGap] = useAsyncAction(recording.dismissGap);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const hasBatteryHelp = cause === 'interruption' && services.configuration.platform === 'android';
+  const helpAction = { label: t('location.background.batteryHelp'), onPress: () => setIsHelpOpen(true) };
   const times = {
     start: formatClockTime(startMs),
     end: formatClockTime(endMs),
     duration: formatTimeSpan((endMs - startMs) / 1000),
   };
   return (
-    <Notice
-      isFloating
-      icon="time"
-      tone="premium"
-      title={t(`recording.gap.${cause}.title`, times)}
-      message={t(`recording.gap.${cause}.message`, times)}
-      onDismiss={dismissGap}
-    />
+    <>
+      <Notice
+        isFloating
+        icon="time"
+        tone="premium"
+        title={t(`recording.gap.${cause}.title`, times)}
+        message={t(`recording.gap.${cause}.message`, times)}
+        actions={hasBatteryHelp ? [helpAction] : undefined}
+        onDismiss={dismissGap}
+      />
+      <BatteryHelpSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
+    </>
   );
 }
 
