@@ -1,8 +1,9 @@
-import { TRAILHEAD } from '../dev/terrain/sample-trails';
+import { MAIN_TRAIL, TRAILHEAD } from '../dev/terrain/sample-trails';
 import { expect, test } from './support/fixtures';
 import { setGpsSignal } from './support/gps';
 import { getButton, getVisibleText, openTab, tapButton } from './support/phone';
 import { openRouteSearch, searchNearPlace } from './support/route-search';
+import { importRoute, toRouteFixture } from './support/routes';
 
 test('shows "Needs connection" in airplane mode', { tag: '@acceptance-7' }, async ({ phone, panel }) => {
   await panel.selectOption('Network', 'Airplane mode');
@@ -28,6 +29,14 @@ test('the search key selects the best place, despite a typo', async ({ phone }) 
   await phone.getByRole('searchbox').press('Enter');
   await expect(phone.getByRole('searchbox')).toHaveValue('Stag Fell');
   await expect(getButton(phone, /^Save /).first()).toHaveAccessibleName(/Stag Fell/);
+});
+
+test('a name that no saved route has can be searched as a place', async ({ phone }) => {
+  await importRoute(phone, toRouteFixture(MAIN_TRAIL));
+  await tapButton(phone, 'Back');
+  await phone.getByRole('searchbox').fill('Stag Fell');
+  await tapButton(phone, 'Search as a place');
+  await expect(getButton(phone, 'Save Stag Fell cirque')).toBeVisible();
 });
 
 test('filters by activity type', async ({ phone }) => {

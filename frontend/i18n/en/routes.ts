@@ -8,7 +8,11 @@ export const routes = {
     title: 'No routes yet',
     message: 'Import a GPX or other route file, or find a route near you.',
   },
-  noMatch: { title: 'No route by that name', message: 'Check the spelling, or try a single word of the name.' },
+  noMatch: {
+    title: 'No route by that name',
+    message: 'Check the spelling, or try a single word of the name.',
+    searchOnline: 'Search as a place',
+  },
   sources: { search: 'Saved', import: 'Imported', activity: 'Recorded' },
   waypointUnit_one: 'waypoint',
   waypointUnit_other: 'waypoints',

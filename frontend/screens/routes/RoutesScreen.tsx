@@ -32,6 +32,20 @@ function WaypointsButton() {
   );
 }
 
+function NoMatchState({ query }: { query: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState problemIcon="search" title={t('routes.noMatch.title')} message={t('routes.noMatch.message')}>
+      <Button
+        variant="tinted"
+        label={t('routes.noMatch.searchOnline')}
+        onPress={() => navigation.navigate('RouteSearch', { query })}
+      />
+    </EmptyState>
+  );
+}
+
 function RouteList({ routes }: { routes: RouteListItem[] }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -53,9 +67,7 @@ function RouteList({ routes }: { routes: RouteListItem[] }) {
         data={matchingRoutes}
         keyExtractor={(route) => route.id}
         renderItem={({ item }) => <RouteCard route={item} />}
-        ListEmptyComponent={
-          <EmptyState problemIcon="search" title={t('routes.noMatch.title')} message={t('routes.noMatch.message')} />
-        }
+        ListEmptyComponent={<NoMatchState query={query} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
