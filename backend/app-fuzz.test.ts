@@ -3,11 +3,12 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createDevBackend } from '../dev/backend/dev-backend';
 import { SAMPLE_CATALOG_PLACES, SAMPLE_CATALOG_ROUTES } from '../dev/backend/sample-catalog';
 import { createApiSession } from '../dev/testing/live-api-client';
+import { scaleRunCount } from '../dev/testing/run-count';
 import { createMigratedDatabase } from '../dev/testing/test-database';
 import { replacePlaces, replaceRoutes } from './catalog/catalog-writer';
 import { createPostgresRepositories } from './repositories/postgres-repositories';
 
-const FUZZ_OPTIONS = { seed: 5, numRuns: 300 };
+const FUZZ_OPTIONS = { seed: 5, numRuns: scaleRunCount(300) };
 
 const textArbitrary = fc.oneof(
   fc.string(),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { scaleRunCount } from '../../dev/testing/run-count';
 import { createPacketReader } from './packet-reader';
 import { SENSOR_TYPES } from './profiles';
 
@@ -115,6 +116,6 @@ it('gives only null or plausible values for arbitrary bytes', () => {
 
       expect(values.filter((value) => value !== null && !(value >= 0 && value <= 3000))).toEqual([]);
     }),
-    { seed: 1, numRuns: 2000 },
+    { seed: 1, numRuns: scaleRunCount(2000) },
   );
 });

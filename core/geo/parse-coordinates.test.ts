@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SEEDED_RUN } from '../../dev/testing/geo-arbitraries';
+import { scaleRunCount } from '../../dev/testing/run-count';
 import { CoordinateError } from './coordinate-error';
 import { MAX_COORDINATE_TEXT_LENGTH, parseCoordinates } from './parse-coordinates';
 
@@ -188,11 +189,11 @@ describe('fuzzing', () => {
     ['coordinate symbols', fc.string({ unit: symbols, maxLength: 30 }), 3000],
     ['mutated coordinates', mutations, 3000],
     ['repetitions of the maximum length', repetitions, 100],
-  ])('gives a position in range or a CoordinateError for %s', async (_, texts, numRuns) => {
+  ])('gives a position in range or a CoordinateError for %s', async (_, texts, runCount) => {
     const property = fc.asyncProperty(texts, async (text) => {
       const result = await parseCoordinates(text, 'lat').catch((error) => error);
       return result instanceof CoordinateError || (Math.abs(result.lat) <= 90 && Math.abs(result.lon ?? 0) <= 180);
     });
-    await fc.assert(property, { ...SEEDED_RUN, numRuns });
+    await fc.assert(property, { ...SEEDED_RUN, numRuns: scaleRunCount(runCount) });
   });
 });

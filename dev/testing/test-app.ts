@@ -13,6 +13,7 @@ import { TEST_START_TIME_MS } from './test-time';
 
 export interface TestAppOptions {
   configuration?: Partial<Configuration>;
+  startTimeMs?: number;
   tileServerUrl?: string;
   /** The default fails every request. Pass `fetch` together with the URL of a server that the test starts. */
   fetchUrl?: FetchFunction;
@@ -52,7 +53,7 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
   const memoryFileStorage = createMemoryFileStorage();
   const fileStorage = services?.fileStorage ?? memoryFileStorage;
   const stateStorage = createMemoryStateStorage();
-  stateStorage.setItem(getStateKey('clock'), JSON.stringify({ nowMs: TEST_START_TIME_MS }));
+  stateStorage.setItem(getStateKey('clock'), JSON.stringify({ nowMs: options.startTimeMs ?? TEST_START_TIME_MS }));
 
   async function startProcess(lifecycleState: LifecycleState = { isForeground: true }): Promise<TestApp> {
     let isTerminated = false;

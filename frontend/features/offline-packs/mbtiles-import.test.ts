@@ -2,6 +2,7 @@ import { iterateTiles } from '@tarnway/core/tiles/tile-range';
 import { createMemoryFile } from '../../../dev/stand-ins/fake-file-picker';
 import { buildMbtiles } from '../../../dev/testing/mbtiles-fixture';
 import { getOriginLayers, listTilePaths, ORIGIN_TILE, waitUntil } from '../../../dev/testing/pack-test-app';
+import { scaleRunCount } from '../../../dev/testing/run-count';
 import { startTestApp, type TestApp } from '../../../dev/testing/test-app';
 import { createTestTileImage } from '../../../dev/testing/test-tile-image';
 import fc from 'fast-check';
@@ -109,5 +110,5 @@ it('imports or clearly refuses a file with random damage', async () => {
     const outcome = await importBytes(app, bytes.slice().fill(byte, offset, offset + 4)).catch((error) => error);
     expect(outcome instanceof UserError || outcome.state === 'done').toBe(true);
   });
-  await fc.assert(property, { seed: 9, numRuns: 200 });
+  await fc.assert(property, { seed: 9, numRuns: scaleRunCount(200) });
 });
