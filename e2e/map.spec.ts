@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { advanceWithScreenOff, setGpsSignal, walkSampleTrail, walkStraight } from './support/gps';
 import { dragMap, getMap, getTiles, longPressMap, readCamera } from './support/map';
 import { getButton, getVisibleText, openTab, tapButton } from './support/phone';
+import { restartApp } from './support/preview';
 import { startRecording } from './support/recording';
 import { followRoute, importRoute, toRouteFixture } from './support/routes';
 
@@ -129,4 +130,13 @@ test('keeps every control reachable at 320x568 with banners showing', async ({ p
     await expect(getButton(phone, name)).toBeInViewport();
     await getButton(phone, name).click({ trial: true });
   }
+});
+
+test('a build without a map key says so, and still finds GPS', async ({ phone, panel, page }) => {
+  await panel.setChecked('Has a map key', false);
+
+  await restartApp(page);
+
+  await expect(getVisibleText(phone, 'No map in this build')).toBeVisible();
+  await expect(getVisibleText(phone, 'GPS ready')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useSetting } from '../../hooks/useSetting';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import type { MapViewHandle } from '../../services/map-view';
@@ -12,10 +13,8 @@ export function useFollowCamera(mapRef: RefObject<MapViewHandle | null>, isMapRe
   const { guidance, location, mapViewport } = useRuntime();
   const [orientation] = useSetting('mapOrientation');
   const isFollowing = useStoreValue(mapViewport.store, (state) => state.isFollowing);
-  const { fix, courseDeg } = useStoreValue(location.store, (state) => ({
-    fix: state.fix,
-    courseDeg: state.headingDeg,
-  }));
+  const fix = useCurrentFix();
+  const courseDeg = useStoreValue(location.store, (state) => state.headingDeg);
   const hasCenteredRef = useRef(false);
 
   useEffect(() => {
