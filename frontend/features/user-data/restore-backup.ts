@@ -14,18 +14,26 @@ import type { RestoreCounts, UserDataContext } from './types';
 
 interface Restore extends UserDataContext {
   reader: BackupReader;
+  /** What the phone had at the start. It is left alone even if the user deletes it meanwhile, so that Undo works. */
+  presentIds: Set<string>;
   stagedActivityIds: string[];
   stagedRouteIds: string[];
   /** Repeats the last progress, so that a step that reads nothing still yields and can be canceled. */
   repeatProgress(): void | Promise<void>;
 }
 
+async function listPresentIds({ database, routes, waypoints }: UserDataContext): Promise<Set<string>> {
+  const activityIds = await createActivityRepository(database).listIds(['saved']);
+  const items = [...(await routes.listRoutes()), ...(await waypoints.listWaypoints())];
+  return new Set(activityIds.concat(items.map((item) => item.id)));
+}
+
 async function stageActivity(restore: Restore, line: LineOfKind<'activity'>): Promise<void> {
   const { id, name, type, startedAtMs, timeOriginMs, uploads } = line;
   const activityRepository = createActivityRepository(restore.database);
   const trackRepository = createTrackRepository(restore.database);
-  await restore.activities.discardStagedActivities([id]);
-  const isPresent = (await activityRepository.findActivity(id)) !== null;
+  if (!restore.presentIds.has(id)) await restore.activities.discardStagedActivities([id]);
+  const isPresent = restore.presentIds.has(id) || (await activityRepository.findActivity(id)) !== null;
   let activity = isPresent
     ? null
     : await trackRepository.createActivity({ id, name, type, startedAtMs, timeOriginMs, state: 'importing' });
@@ -57,6 +65,7 @@ async function stageRoute(restore: Restore, line: LineOfKind<'route'>): Promise<
   if (geometry.length < 2 || segmentStartIndexes[0] !== 0 || !isAscending) {
     throw new BackupError('damaged', `route ${id} has invalid segments for its ${geometry.length} coordinates`);
   }
+  if (restore.presentIds.has(id)) return;
   // The id is listed first, so that a failure part of the way is cleaned up too.
   restore.stagedRouteIds.push(id);
   const route = { id, name, source, originKey, createdAtMs, segmentStartIndexes, geometry };
@@ -65,14 +74,13 @@ async function stageRoute(restore: Restore, line: LineOfKind<'route'>): Promise<
 
 /** Stores the activities and routes hidden, and resolves to the waypoints that the phone does not have. */
 async function stageContent(restore: Restore): Promise<Waypoint[]> {
-  const { reader } = restore;
+  const { reader, presentIds } = restore;
   for await (const line of reader.readLines('activity', MAX_ENTRY_COUNT)) await stageActivity(restore, line);
   const routeIds = new Set<string | null>([null]);
   for await (const line of reader.readLines('route', MAX_ENTRY_COUNT)) {
     routeIds.add(line.id);
     await stageRoute(restore, line);
   }
-  const presentIds = new Set((await restore.waypoints.listWaypoints()).map((waypoint) => waypoint.id));
   const waypoints: Waypoint[] = [];
   for await (const { waypoint } of reader.readLines('waypoint', MAX_TOTAL_WAYPOINT_COUNT)) {
     if (!routeIds.has(waypoint.routeId))
@@ -82,13 +90,32 @@ async function stageContent(restore: Restore): Promise<Waypoint[]> {
   return waypoints;
 }
 
+/** One transaction shows the staged content and stores the waypoints, custom maps and settings. */
+function publishContent(restore: Restore, preferences: LineOfKind<'preferences'>, waypoints: Waypoint[]) {
+  const { settings, mapSources, routes, stagedRouteIds, stagedActivityIds } = restore;
+  return settings.updateSettings(preferences.settings, (writeSettings) =>
+    mapSources.restoreCustomSources(preferences.mapSources, (writeSources) =>
+      routes.publishRoutes({
+        routeIds: stagedRouteIds,
+        waypoints,
+        async extendTransaction(connection) {
+          await publishActivities(connection, stagedActivityIds);
+          await writeSources(connection);
+          await writeSettings(connection);
+        },
+      }),
+    ),
+  );
+}
+
 /** Adds what the phone lacks. Nothing shows until the whole data file has passed its checksum. */
 export async function restoreBackup(
   context: UserDataContext,
   source: ByteSource,
   onProgress: ProgressCallback,
 ): Promise<RestoreCounts> {
-  const { activities, routes, mapSources, settings } = context;
+  const { activities, routes } = context;
+  const presentIds = await listPresentIds(context);
   let lastFraction = 0;
   const reader = await openBackup(source, (fraction) => onProgress((lastFraction = fraction)));
   const preferences = await reader.requireLine('preferences');
@@ -97,22 +124,17 @@ export async function restoreBackup(
   let waypoints: Waypoint[];
   try {
     const repeatProgress = () => onProgress(lastFraction);
-    waypoints = await stageContent({ ...context, reader, stagedActivityIds, stagedRouteIds, repeatProgress });
+    const restore = { ...context, reader, presentIds, stagedActivityIds, stagedRouteIds, repeatProgress };
+    waypoints = await stageContent(restore);
     await reader.assertEnd();
     await onProgress(1);
-    await routes.publishRoutes({
-      routeIds: stagedRouteIds,
-      waypoints,
-      extendTransaction: (connection) => publishActivities(connection, stagedActivityIds),
-    });
+    await publishContent(restore, preferences, waypoints);
   } catch (error) {
     await activities.discardStagedActivities(stagedActivityIds);
     await routes.discardStagedRoutes(stagedRouteIds);
     throw error;
   }
   activities.incrementRevision();
-  await mapSources.restoreCustomSources(preferences.mapSources);
-  await settings.updateSettings(preferences.settings);
   return {
     activityCount: stagedActivityIds.length,
     routeCount: stagedRouteIds.length,

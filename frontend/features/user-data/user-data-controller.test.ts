@@ -7,6 +7,7 @@ import {
   restoreArchive,
   startFilledApp,
 } from '@tarnway/dev/testing/backup';
+import { scaleRunCount } from '@tarnway/dev/testing/run-count';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
 import { generateWalk } from '@tarnway/dev/testing/track-records';
 import fc from 'fast-check';
@@ -162,7 +163,7 @@ describe('restore', () => {
     expect(await listStoredData(app)).toEqual([]);
   });
 
-  it('restores all or nothing after a change to any byte', { timeout: 60_000 }, async () => {
+  it('restores all or nothing after a change to any byte', async () => {
     const app = await startTestApp();
     await app.runtime.activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(5) });
     const expected = await readUserData(app.runtime);
@@ -177,6 +178,6 @@ describe('restore', () => {
         else expect(await readUserData(app.runtime)).toEqual(expected);
       },
     );
-    await fc.assert(property, { seed: 1, numRuns: 200 });
+    await fc.assert(property, { seed: 1, numRuns: scaleRunCount(200) });
   });
 });
