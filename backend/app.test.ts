@@ -37,6 +37,12 @@ describe('validation', () => {
       expect((await app.inject(`/routes${query}`)).statusCode).toBe(400);
     },
   );
+
+  it.each(['', 'other'])('lists routes of every type for type=%s', async (type) => {
+    const { app } = await startBackend();
+    const routes = (await app.inject(`/routes?near=46.56,8.34&type=${type}`)).json();
+    expect(new Set(routes.map((route) => route.type)).size).toBeGreaterThan(1);
+  });
 });
 
 describe('rate limits', () => {

@@ -29,7 +29,7 @@ export function registerSearchRoutes(app: FastifyInstance, { places, routes }: R
     config: { rateLimit: RATE_LIMITS.searchRoutes },
     schema: { querystring: routesQuerySchema, response: { 200: routesResponseSchema } },
     handler: ({ query: { near, type } }) =>
-      routes.findNearestRoutes({ near, type: type || null, radiusM: SEARCH_RADIUS_M, maxCount: MAX_ROUTE_COUNT }),
+      routes.findNearestRoutes({ near, type, radiusM: SEARCH_RADIUS_M, maxCount: MAX_ROUTE_COUNT }),
   });
 
   api.get('/routes/:id', {

@@ -5,8 +5,19 @@ import { normalizeSearchText } from './search-text';
 
 export const EXACT_MATCH_BONUS = 2;
 const ALTERNATE_NAME_PENALTY = 1.5;
+/** An alternate name that starts like the name, as Geneva for Genève, is usually in common use. */
+const SPELLING_VARIANT_PENALTY = 0.5;
+const VARIANT_PREFIX_LENGTH = 4;
 const INNER_WORD_PENALTY = 2;
 const MIN_POPULATION = 100;
+const ABBREVIATIONS_BY_WORD = new Map([
+  ['fort', 'ft'],
+  ['mount', 'mt'],
+  ['mont', 'mt'],
+  ['saint', 'st'],
+  ['sainte', 'ste'],
+  ['sankt', 'st'],
+]);
 
 /** A peak ranks with a village of 1,000 people, and with a town of 10,000 at this height. */
 const PEAK_BASE_SCORE = 3;
@@ -22,14 +33,22 @@ function computeBaseScore({ kind, ele, population }: CatalogPlace): number {
   return Math.log10(Math.max(population, MIN_POPULATION));
 }
 
-/** Returns the texts whose prefixes find `place`: its name, its other names, and its name from each later word on. */
+function computePenalty(alternateName: string, name: string): number {
+  const isVariant = alternateName.startsWith(name.slice(0, VARIANT_PREFIX_LENGTH));
+  return isVariant ? SPELLING_VARIANT_PENALTY : ALTERNATE_NAME_PENALTY;
+}
+
+/** Returns the texts whose prefixes find `place`: its name, also abbreviated or from a later word on, and its other names. */
 export function buildPlaceTerms(place: CatalogPlace): { term: string; score: number }[] {
   const score = computeBaseScore(place);
   const name = normalizeSearchText(place.name);
   const words = name.split(' ');
   const terms = [
     { term: name, score },
-    ...place.alternateNames.map((text) => ({ term: normalizeSearchText(text), score: score - ALTERNATE_NAME_PENALTY })),
+    { term: words.map((word) => ABBREVIATIONS_BY_WORD.get(word) ?? word).join(' '), score },
+    ...place.alternateNames
+      .map(normalizeSearchText)
+      .map((term) => ({ term, score: score - computePenalty(term, name) })),
     ...words.map((_word, index) => ({ term: words.slice(index).join(' '), score: score - INNER_WORD_PENALTY })),
   ];
   return uniqBy(terms, ({ term }) => term).filter(({ term }) => term !== '');

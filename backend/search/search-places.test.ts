@@ -21,7 +21,9 @@ function findPlaces(query) {
 beforeAll(async () => {
   database = await createMigratedDatabase();
   const places = (await readBundledPlaces()).filter(({ name }) =>
-    /^(M[uü]n|Vad|Burg|Cour|Cham|Troms|Łód|Z[uü]r|Val-|Paris)/.test(name),
+    /^(M[uü]n|Vad|Burg|Cour|Cham|Troms|Łód|Z[uü]r|Val-|Paris|Gen[eè]v|Queenstown|Portland|Saint-Gervais|Santa Mar[ií]a|Hallst)/.test(
+      name,
+    ),
   );
   await replacePlaces(database, places);
   await replacePlaces(database, IMPORTED_NODES.map(convertPlaceNode));
@@ -41,6 +43,9 @@ it.each([
   ['val d’isere', "Val-d'Isère"],
   ['mont blanc', 'Chamonix-Mont-Blanc'],
   ['schwestern', 'Drei Schwestern'],
+  ['Geneva', 'Genève'],
+  ['St Gervais les', 'Saint-Gervais-les-Bains'],
+  ['hallstatt', 'Hallstatt'],
   ['vaudz', 'Vaduz'],
   ['chamonnix', 'Chamonix-Mont-Blanc'],
 ])('ranks first for %j: %s', async (query, expectedName) => {
@@ -66,6 +71,15 @@ it.each(['Paris, tex', 'Paris Texas'])('prefers the region in %j', async (query)
   expect((await findPlaces(query))[0]).toMatchObject({ name: 'Paris', region: 'Texas' });
 });
 
+it.each([
+  ['Queenstown New Zealand', { country: 'New Zealand' }],
+  ['Santa Maria, Switzerland', { country: 'Switzerland' }],
+  ['Paris, USA', { country: 'United States' }],
+  ['Portland, ME', { region: 'Maine' }],
+])('prefers the area in %j', async (query, expectedArea) => {
+  expect((await findPlaces(query))[0]).toMatchObject(expectedArea);
+});
+
 it('lists a village that is both bundled and imported once', async () => {
   expect((await findPlaces('vaduz')).map(({ name }) => name)).toEqual(['Vaduz']);
 });
@@ -74,6 +88,6 @@ it('gives an imported peak the country of the nearest bundled place', async () =
   expect((await findPlaces('drei schw'))[0]).toMatchObject({ kind: 'peak', ele: 2053, country: 'Liechtenstein' });
 });
 
-it.each(['', 'm', '%%', '__', 'qqqqqq'])('finds nothing for %j', async (query) => {
+it.each(['', 'm', '%%', '__', 'qqqqqq', 'santa qqqqqq'])('finds nothing for %j', async (query) => {
   expect(await findPlaces(query)).toEqual([]);
 });

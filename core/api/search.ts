@@ -36,8 +36,11 @@ const nearSchema = z
 
 export const routesQuerySchema = z.object({
   near: nearSchema,
-  /** Empty or absent for every type. */
-  type: z.enum([...ROUTE_TYPES, '']).optional(),
+  /** Absent, empty or the activity type `other` for every type. */
+  type: z
+    .enum([...ROUTE_TYPES, 'other', ''])
+    .optional()
+    .transform((type) => routeTypeSchema.safeParse(type).data ?? null),
 });
 
 const routeSummarySchema = z.object({
