@@ -20,6 +20,18 @@ function SimulatedStatusBar({ standIns, height }: { standIns: StandIns; height: 
   );
 }
 
+function LockScreen({ standIns: { clock, notifier } }: { standIns: StandIns }) {
+  const time = useStore(clock.store, (state) => formatClockTime(state.nowMs));
+  const notification = useStore(notifier.store, (state) => state.shown.at(-1));
+  return (
+    <div className="screen-off">
+      <time>{time}</time>
+      <span>Screen off</span>
+      {notification && <p>{`Tarnway\n${notification.title}\n${notification.body}`}</p>}
+    </div>
+  );
+}
+
 export function PhoneFrame({ standIns, children }: { standIns: StandIns; children: ReactNode }) {
   const { width, height, topInset, bottomInset } = SCREEN_SIZES[useStore(previewStore, (state) => state.screenSize)];
   const isForeground = useStore(standIns.appLifecycle.store, (state) => state.isForeground);
@@ -32,7 +44,7 @@ export function PhoneFrame({ standIns, children }: { standIns: StandIns; childre
       </SafeAreaFrameContext>
       <SimulatedStatusBar standIns={standIns} height={topInset} />
       {bottomInset > 0 && <div className="home-indicator" />}
-      {!isForeground && <div className="screen-off">Screen off</div>}
+      {!isForeground && <LockScreen standIns={standIns} />}
     </main>
   );
 }

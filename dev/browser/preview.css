@@ -63,10 +63,35 @@
 .screen-off {
   position: absolute;
   inset: 0;
-  display: grid;
-  place-items: center;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 12px;
+  padding: 40% 16px 0;
   background: #000;
   color: #94a3b8;
+}
+
+.screen-off time {
+  color: #f1f5f9;
+  font-size: 64px;
+  line-height: 1;
+}
+
+.screen-off p {
+  align-self: stretch;
+  padding: 12px 16px;
+  border-radius: 18px;
+  background: #1e293b;
+  color: #f1f5f9;
+  font-size: 16px;
+  line-height: 22px;
+  white-space: pre-line;
+}
+
+.screen-off p::first-line {
+  color: #94a3b8;
+  font-size: 13px;
 }
 
 .control-panel {

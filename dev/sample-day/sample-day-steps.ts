@@ -1,32 +1,26 @@
 import { isPackPending } from '@tarnway/core/tiles/pack';
 import { SIMULATED_SENSORS } from '../stand-ins/simulated-sensors';
-import { MAIN_TRAIL } from '../terrain/sample-trails';
-import { insertDetour } from './detour';
+import { DAY_TRAIL, getWalkedLine } from './day-trail';
 import { startCorridorDownload } from './download-corridor';
-import { runTimeLapse } from './time-lapse';
+import { walkUntil } from './time-lapse';
 import type { PlaybackContext, SampleDayStep } from './types';
 import { waitMs, waitUntil } from './wait';
 
-const WALKING_SPEED_MPS = 1.1;
-const SHARE_DURATION_S = 8 * 3600;
-const DETOUR = { startM: 1300, bearingDeg: 0, lengthM: 180 };
-/** Simulated seconds per fix. */
-const FRAME_DURATIONS_S = { slow: 4, fast: 25 };
-const BANNER_DURATION_MS = 2000;
+const SHARE_DURATION_S = 4 * 3600;
+const DASHBOARD_DURATION_S = 8;
+const SCREEN_MOUNT_DURATION_MS = 500;
 
 function createPreparationSteps({ runtime, standIns, showScreen, signal }: PlaybackContext): SampleDayStep[] {
   const { liveShare, offlinePacks, routeSearch, sensors } = runtime;
   return [
     {
-      caption: 'Search for routes near a peak.',
-      minDurationMs: 4000,
-      runStep: () => showScreen('RouteSearch', { query: 'Raven Pike' }),
+      caption: 'Search for routes near a place.',
+      runStep: () => showScreen('RouteSearch', { query: 'Heron Tarn' }),
     },
     {
       caption: 'Save one, and download the map along it.',
-      minDurationMs: 4000,
       async runStep() {
-        const routeId = await routeSearch.saveRoute(MAIN_TRAIL.id);
+        const routeId = await routeSearch.saveRoute(DAY_TRAIL.id);
         showScreen('RouteDetail', { routeId });
         await startCorridorDownload(runtime, routeId);
         await waitUntil(() => !offlinePacks.store.getState().packs.some(isPackPending), signal);
@@ -34,21 +28,18 @@ function createPreparationSteps({ runtime, standIns, showScreen, signal }: Playb
     },
     {
       caption: 'Pair a heart rate strap.',
-      minDurationMs: 3000,
       async runStep() {
         await sensors.pairSensor(SIMULATED_SENSORS.strap);
         showScreen('Sensors');
-        await waitMs(500);
+        await waitMs(SCREEN_MOUNT_DURATION_MS);
         await standIns.clock.advanceSeconds(1);
       },
     },
     {
       caption: 'Share your position with a link.',
-      minDurationMs: 3000,
       async runStep() {
         showScreen('LiveShare');
         await liveShare.startSharing(SHARE_DURATION_S);
-        await waitMs(500);
         await standIns.clock.advanceSeconds(1);
       },
     },
@@ -62,55 +53,41 @@ function createTrailSteps(context: PlaybackContext): SampleDayStep[] {
   return [
     {
       caption: 'The signal is gone. Follow the route and record, on the offline map.',
-      minDurationMs: 3000,
       async runStep() {
-        const routeId = await routeSearch.saveRoute(MAIN_TRAIL.id);
+        const routeId = await routeSearch.saveRoute(DAY_TRAIL.id);
         standIns.connectivityMonitor.store.setState({ mode: 'offline' });
         showScreen('Tabs', { screen: 'Map' });
         await guidance.startGuidance(routeId);
         await recording.startRecording();
-        standIns.locationProvider.walkLine(insertDetour(MAIN_TRAIL.geometry, DETOUR), WALKING_SPEED_MPS);
+        standIns.locationProvider.walkLine(getWalkedLine());
       },
     },
     {
-      caption: 'An alert announces each waypoint, also from a pocket.',
-      minDurationMs: 3000,
-      async runStep() {
-        await runTimeLapse(context, FRAME_DURATIONS_S.fast, () => getGuidance().announcedWaypoint !== null);
-        await waitMs(BANNER_DURATION_MS);
-      },
+      caption: 'Take a wrong turn, and an alert points the way back.',
+      runStep: () => walkUntil(context, () => getGuidance().isOffRoute),
     },
     {
-      caption: 'Take a wrong turn: an alert points the way back.',
-      minDurationMs: 3000,
+      caption: 'Rejoin, and read the dashboard. Tools also has a compass, a horizon and a GIS tool.',
       async runStep() {
-        await runTimeLapse(context, FRAME_DURATIONS_S.fast, () => getGuidance().isOffRoute);
-        await waitMs(BANNER_DURATION_MS);
-        await runTimeLapse(context, FRAME_DURATIONS_S.slow, () => !getGuidance().isOffRoute);
-      },
-    },
-    {
-      caption: 'Climb to the first summit.',
-      minDurationMs: 3000,
-      runStep: () =>
-        runTimeLapse(context, FRAME_DURATIONS_S.fast, () => getGuidance().announcedWaypoint?.kind === 'summit'),
-    },
-    {
-      caption: 'Read the dashboard. Tools also has a compass, a horizon and a GIS tool.',
-      minDurationMs: 3000,
-      async runStep() {
+        await walkUntil(context, () => !getGuidance().isOffRoute);
         showScreen('Dashboard');
-        await runTimeLapse(context, FRAME_DURATIONS_S.slow, (elapsedS) => elapsedS >= 120);
+        await standIns.clock.advanceSeconds(DASHBOARD_DURATION_S);
       },
     },
     {
-      caption: 'Walk the rest of the loop.',
-      minDurationMs: 3000,
+      caption: 'Pocket the phone. It keeps recording, and announces the next waypoint.',
       async runStep() {
         showScreen('Tabs', { screen: 'Map' });
-        await runTimeLapse(context, FRAME_DURATIONS_S.fast, () => getGuidance().arrival === 'routeEnd');
+        standIns.appLifecycle.store.setState({ isForeground: false });
+        await walkUntil(context, () => getGuidance().announcedWaypoint !== null);
+      },
+    },
+    {
+      caption: 'Finish the loop.',
+      async runStep() {
+        standIns.appLifecycle.store.setState({ isForeground: true });
+        await walkUntil(context, () => getGuidance().arrival === 'routeEnd');
         standIns.locationProvider.standStill();
-        await waitMs(BANNER_DURATION_MS);
       },
     },
   ];
@@ -121,10 +98,9 @@ function createReviewSteps({ runtime, standIns, showScreen }: PlaybackContext): 
   return [
     {
       caption: 'Back in signal, save the activity and review it.',
-      minDurationMs: 4000,
       async runStep() {
         standIns.connectivityMonitor.store.setState({ mode: 'online' });
-        const activityId = await recording.saveRecording({ name: 'A day on Raven Pike', type: MAIN_TRAIL.type });
+        const activityId = await recording.saveRecording({ name: 'Around the tarn', type: DAY_TRAIL.type });
         if (activityId) showScreen('ActivityDetail', { activityId });
         await guidance.stopGuidance();
         await liveShare.stopSharing();
@@ -132,7 +108,6 @@ function createReviewSteps({ runtime, standIns, showScreen }: PlaybackContext): 
     },
     {
       caption: 'Link Strava and upload.',
-      minDurationMs: 2000,
       async runStep() {
         const [activity] = await activities.listActivities();
         if (!uploads.store.getState().accounts.strava) await uploads.linkSite('strava');

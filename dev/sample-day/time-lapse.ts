@@ -1,21 +1,34 @@
+import { computeDestination } from '@tarnway/core/geo/sphere';
+import type { StandIns } from '../stand-ins/stand-ins';
+import { getTerrainElevationM } from '../terrain/elevation';
+import { DAY_TRAIL } from './day-trail';
+import { computeTrailSpeedMps } from './trail-activity';
 import type { PlaybackContext } from './types';
 import { waitMs } from './wait';
 
-const MIN_FRAME_DURATION_MS = 33;
-const MAX_DURATION_S = 6 * 3600;
+const FIX_INTERVAL_S = 15;
+const MAX_FIX_COUNT = 1000;
+const GRADIENT_DISTANCE_M = 20;
+const MIN_FRAME_DURATION_MS = 180;
 
-/** Walks until `isDone`, with one fix per `frameDurationS` of simulated time. */
-export async function runTimeLapse(
-  { standIns: { clock, locationProvider }, signal }: PlaybackContext,
-  frameDurationS: number,
-  isDone: (elapsedS: number) => boolean,
-): Promise<void> {
-  const skippedS = frameDurationS - 1;
-  for (let elapsedS = 0; !isDone(elapsedS); elapsedS += frameDurationS) {
+/** Walks for one fix interval at the speed that the terrain allows. Only its last second is simulated. */
+async function advanceOneFix({ clock, locationProvider: { store } }: StandIns): Promise<void> {
+  const { position, bearingDeg, distanceAlongM } = store.getState();
+  const positionAhead = computeDestination(position, bearingDeg, GRADIENT_DISTANCE_M);
+  const gradient = (getTerrainElevationM(positionAhead) - getTerrainElevationM(position)) / GRADIENT_DISTANCE_M;
+  const speedMps = computeTrailSpeedMps(DAY_TRAIL.type, gradient);
+  const skippedS = FIX_INTERVAL_S - 1;
+  store.setState({ speedMps, distanceAlongM: distanceAlongM + skippedS * speedMps });
+  clock.store.setState({ nowMs: clock.getNowMs() + skippedS * 1000 });
+  await clock.advanceSeconds(1);
+}
+
+/** Walks the GPS simulator's line in time lapse. With the screen off, it runs as fast as the app stores fixes. */
+export async function walkUntil({ standIns, signal }: PlaybackContext, isDone: () => boolean): Promise<void> {
+  for (let fixCount = 0; !isDone(); fixCount++) {
     signal.throwIfAborted();
-    if (elapsedS > MAX_DURATION_S) throw new Error(`isDone was still false after elapsedS ${elapsedS}`);
-    clock.store.setState(({ nowMs }) => ({ nowMs: nowMs + skippedS * 1000 }));
-    locationProvider.store.setState((gps) => ({ distanceAlongM: gps.distanceAlongM + skippedS * gps.speedMps }));
-    await Promise.all([clock.advanceSeconds(1), waitMs(MIN_FRAME_DURATION_MS)]);
+    if (fixCount === MAX_FIX_COUNT) throw new Error(`isDone was still false at fixCount ${fixCount}`);
+    const { isForeground } = standIns.appLifecycle.store.getState();
+    await Promise.all([advanceOneFix(standIns), isForeground && waitMs(MIN_FRAME_DURATION_MS)]);
   }
 }

@@ -5,7 +5,7 @@ import type { SampleTrail } from '../terrain/sample-trails';
 const LEVEL_SPEEDS_MPS = { hike: 1.35, run: 3.3, bike: 7 };
 
 /** The speed is highest on a slight descent. `gradient` is rise over run. */
-function computeTrailSpeedMps(type: SampleTrail['type'], gradient: number): number {
+export function computeTrailSpeedMps(type: SampleTrail['type'], gradient: number): number {
   return LEVEL_SPEEDS_MPS[type] / (1 + 2.5 * Math.abs(gradient + 0.05));
 }
 

@@ -13,7 +13,5 @@ export interface PlaybackContext {
 
 export interface SampleDayStep {
   caption: string;
-  /** The caption stays for at least this long, in real time. */
-  minDurationMs: number;
   runStep(): unknown;
 }
