@@ -43,6 +43,12 @@ test.describe('while sharing', () => {
     await expect(getButton(phone, 'Sharing live')).toBeVisible();
   });
 
+  test('discarding the recording obeys the switch too', async ({ phone }) => {
+    await tapButton(await openStopSheet(phone), 'Discard');
+    await tapButton(phone.getByRole('dialog', { name: 'Discard this recording?' }), 'Discard');
+    await expect(getVisibleText(phone, 'Sharing stopped')).toBeVisible();
+  });
+
   test('saving offline says that the position is not erased yet', async ({ phone, panel }) => {
     await panel.selectOption('Network', 'Airplane mode');
     await saveRecording(phone);

@@ -63,7 +63,8 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
       {(isExpanded || !isNarrowScreen) && <GuidanceProfile route={route} />}
       {isExpanded && (
         <>
-          {recordingStatus === 'recording' && <RecordingTiles />}
+          {recordingStatus === 'recording' && <RecordingTiles isCompact />}
+          <BacktrackButton />
           <InsetList>
             <DestinationRow />
             {!isPaused && (
@@ -81,7 +82,6 @@ export function GuidancePanel({ isExpanded, onExpandedChange }: GuidancePanelPro
               onPress={() => runAndCollapse(guidance.reverseGuidance)}
             />
           </InsetList>
-          <BacktrackButton />
         </>
       )}
     </MapPanel>

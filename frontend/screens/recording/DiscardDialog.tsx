@@ -4,13 +4,14 @@ import { useLiveValue } from '../../components/live-values/useLiveValue';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
-export function DiscardDialog({ onClose }: { onClose(): void }) {
+export function DiscardDialog({ onDiscarded, onClose }: { onDiscarded(): Promise<void>; onClose(): void }) {
   const { t } = useTranslation();
   const { recording, toasts } = useRuntime();
   const distance = useLiveValue('distance').measurement.text;
   const [discardRecording, isLoading] = useAsyncAction(async () => {
     await recording.discardRecording();
     toasts.showToast({ message: t('recording.stopSheet.discarded'), kind: 'info' });
+    await onDiscarded();
   });
   return (
     <Dialog

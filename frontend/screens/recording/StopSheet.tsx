@@ -87,7 +87,7 @@ export function StopSheet({ onClose }: { onClose(): void }) {
           </InsetList>
         )}
       </Sheet>
-      {isDiscarding && <DiscardDialog onClose={() => setIsDiscarding(false)} />}
+      {isDiscarding && <DiscardDialog onDiscarded={endOuting} onClose={() => setIsDiscarding(false)} />}
     </>
   );
 }
