@@ -1,8 +1,9 @@
 import { writeFileSync } from 'node:fs';
+import { createTrailActivity } from '../../dev/sample-day/trail-activity';
 import { MAIN_TRAIL, SAMPLE_TRAILS } from '../../dev/terrain/sample-trails';
 import { createPoint, generateWalk } from '../../dev/testing/track-records';
 import { TEST_START_TIME_MS } from '../../dev/testing/test-time';
-import { createTrailActivity, dragAcross, getActivityCard, importActivities, shareFile } from '../support/activities';
+import { dragAcross, getActivityCard, importActivities, shareFile } from '../support/activities';
 import { expect, test } from '../support/fixtures';
 import { setGpsSignal } from '../support/gps';
 import { getButton, getVisibleText, openTab, tapButton } from '../support/phone';

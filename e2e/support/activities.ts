@@ -2,10 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Locator } from '@playwright/test';
 import { createGpxTrackWriter } from '../../core/formats/gpx-writer';
 import type { FilePoint } from '../../core/formats/types';
-import { toLatLon } from '../../core/geo/coordinate';
-import { computeDistanceM } from '../../core/geo/sphere';
 import type { ActivityType } from '../../core/track/types';
-import type { SampleTrail } from '../../dev/terrain/sample-trails';
 import { getButton, openTab, tapButton } from './phone';
 import { pickFile } from './routes';
 
@@ -13,29 +10,6 @@ interface ActivityFixture {
   name: string;
   type: ActivityType;
   points: FilePoint[];
-}
-
-const LEVEL_SPEEDS_MPS = { hike: 1.35, run: 3.3, bike: 7, other: 1.35 };
-
-/** An outing on `trail` that slows down and works harder uphill. A ride also has cadence and power. */
-export function createTrailActivity({ name, type, geometry }: SampleTrail, startMs: number): ActivityFixture {
-  let timeMs = startMs;
-  let gradient = 0;
-  const points = geometry.map((coordinate, index) => {
-    const previous = geometry[index - 1] ?? coordinate;
-    const stepM = computeDistanceM(toLatLon(previous), toLatLon(coordinate));
-    gradient += 0.12 * ((Number(coordinate[2]) - Number(previous[2])) / (stepM || 1) - gradient);
-    timeMs += (1000 * stepM * (1 + 2.5 * Math.abs(gradient + 0.05))) / LEVEL_SPEEDS_MPS[type];
-    const effort = Math.tanh(3 * gradient);
-    const sensorValues = {
-      hr: 132 + 38 * effort,
-      cadence: type === 'bike' ? 82 - 16 * effort : null,
-      powerW: type === 'bike' ? 180 + 170 * effort : null,
-      speedSensor: null,
-    };
-    return { ...toLatLon(coordinate), ...sensorValues, ele: Number(coordinate[2]), timeMs, segmentIndex: 0 };
-  });
-  return { name, type, points };
 }
 
 /** Starts on any tab, and imports one GPX file that has a track for each activity. */
