@@ -1,6 +1,6 @@
 import type { Fix } from './types';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 export function isAccurateFix(fix: Fix): boolean {
   return fix.accuracyM <= MAX_ACCURACY_M;

@@ -4,7 +4,7 @@ import { isTrackPoint, type ActivityStatistics, type SensorSample, type TrackPoi
 
 const MOVING_SPEED_THRESHOLD_MPS = 0.5;
 
-export interface SensorTotals {
+interface SensorTotals {
   readonly sum: number;
   readonly count: number;
   readonly maximum: number | null;

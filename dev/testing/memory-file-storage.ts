@@ -1,6 +1,6 @@
 import { createKeyValueFileStorage } from '../stand-ins/key-value-file-storage';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   bytes: Uint8Array;
   mimeType: string;

@@ -1,4 +1,7 @@
-import type { Android, IOS } from '@expo/config-types';
+import type { ExpoConfig } from 'expo/config';
+
+type AndroidConfig = Required<NonNullable<ExpoConfig['android']>>;
+type IosConfig = Required<NonNullable<ExpoConfig['ios']>>;
 
 /** iOS declares none of these types itself. The identifiers are the ones that other apps use. */
 const DOCUMENT_TYPES = [
@@ -29,7 +32,7 @@ const GENERIC_MIME_TYPES = [
   'application/json',
 ];
 
-export const ANDROID_INTENT_FILTERS: NonNullable<Android['intentFilters']> = [
+export const ANDROID_INTENT_FILTERS: AndroidConfig['intentFilters'] = [
   {
     action: 'VIEW',
     category: ['DEFAULT', 'BROWSABLE'],
@@ -40,7 +43,7 @@ export const ANDROID_INTENT_FILTERS: NonNullable<Android['intentFilters']> = [
   },
 ];
 
-export const IOS_DOCUMENT_INFO_PLIST: NonNullable<IOS['infoPlist']> = {
+export const IOS_DOCUMENT_INFO_PLIST: IosConfig['infoPlist'] = {
   // iOS then hands over a copy, which needs no security-scoped access.
   LSSupportsOpeningDocumentsInPlace: false,
   CFBundleDocumentTypes: DOCUMENT_TYPES.map(({ name, identifier }) => ({

@@ -12,7 +12,7 @@ export const HIDDEN_STATES: ActivityState[] = ['importing', 'deleted'];
 
 const isSaved = eq(activities.state, 'saved');
 
-export interface RowCounts {
+interface RowCounts {
   pointCount: number;
   sampleCount: number;
 }

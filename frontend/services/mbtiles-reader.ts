@@ -1,7 +1,7 @@
 import type { PickedFile } from './file-picker';
 import type { SqlDriver } from './sql-driver';
 
-export interface MbtilesDatabase extends SqlDriver {
+interface MbtilesDatabase extends SqlDriver {
   closeDatabase(): Promise<void>;
 }
 

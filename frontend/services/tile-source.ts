@@ -1,7 +1,7 @@
 import type { TileLayerDescriptor } from '@tarnway/core/tiles/tile-layers';
 
 /** The props that make react-native-maps' `UrlTile` read the same URL or file as `getTile`. */
-export interface NativeOverlayProps {
+interface NativeOverlayProps {
   urlTemplate: string;
   /** A plain path, not a URI. */
   tileCachePath?: string;

@@ -17,8 +17,6 @@ interface OrientationDependencies {
   location: LocationController;
 }
 
-export type OrientationController = Awaited<ReturnType<typeof createOrientationController>>;
-
 export async function createOrientationController(
   { services: { motionProvider, clock }, database, deviceStore }: FeatureContext,
   { location }: OrientationDependencies,

@@ -1,7 +1,7 @@
 import type { Clock } from '../../services/clock';
 
 /** Compares `nowMs` with its own deadlines. It can be called again before its previous promise settles. */
-export type ScheduledTask = (nowMs: number) => void | Promise<void>;
+type ScheduledTask = (nowMs: number) => void | Promise<void>;
 
 /** Replaces JS timers for background work, because Android freezes them while the screen is off. */
 export interface Scheduler {

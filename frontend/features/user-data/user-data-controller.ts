@@ -21,8 +21,6 @@ const IDLE_STATE: UserDataState = { operation: null, percent: 0, isCanceling: fa
 
 class CancellationError extends Error {}
 
-export type UserDataController = Awaited<ReturnType<typeof createUserDataController>>;
-
 export async function createUserDataController(featureContext: FeatureContext, dependencies: UserDataDependencies) {
   const context = { ...featureContext, ...dependencies };
   const { services, toasts, mapSources } = context;

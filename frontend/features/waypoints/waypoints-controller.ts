@@ -5,8 +5,6 @@ import { createWaypointRepository } from '../../database/waypoint-repository';
 import type { FeatureContext } from '../feature-context';
 import type { WaypointsController } from './types';
 
-export type { WaypointsController };
-
 export async function createWaypointsController({
   services,
   database,
