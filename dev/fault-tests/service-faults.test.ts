@@ -1,4 +1,6 @@
+import { isDiskFullError } from '@tarnway/frontend/features/errors/user-error';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { startConnectedApp } from '../testing/connected-test-app';
 import { startGuidanceTestApp } from '../testing/guidance-test-app';
 import {
   getRecordingState,
@@ -161,4 +163,14 @@ describe('a temporary database fault', () => {
     fault.pattern = null;
     expect(await app.runtime.recording.startRecording()).toBe(true);
   });
+});
+
+it('does not share again after a restart if the pause could not be stored', async () => {
+  const app = await startConnectedApp();
+  await app.runtime.liveShare.startSharing(3600);
+  app.standIns.disk.store.setState({ mode: 'full' });
+  await expect(app.runtime.liveShare.pauseSharing()).rejects.toSatisfy(isDiskFullError);
+  await app.restartProcess();
+  await app.standIns.clock.advanceSeconds(5);
+  expect(app.requests.map(({ path }) => path)).toEqual(['/live']);
 });

@@ -107,7 +107,15 @@ export async function createLiveShareController(context: FeatureContext, { locat
 
   function setSessionState(state: LiveSession['state']): Promise<void> {
     throttle.resetThrottle();
-    return changeSession(store.getState().session?.id, (session) => updateSession({ ...session, state }));
+    return changeSession(store.getState().session?.id, async (session) => {
+      try {
+        await updateSession({ ...session, state });
+      } catch (error) {
+        // The stored session is still active, and would share again after a restart.
+        if (state === 'paused') await storage.deleteSession();
+        throw error;
+      }
+    });
   }
 
   async function sendFix(session: LiveSession, fix: Fix): Promise<void> {

@@ -24,6 +24,7 @@ export function createSessionStorage({ database, services: { secretStorage } }: 
 
     async deleteSession(): Promise<void> {
       await secretStorage.deleteSecret(TOKEN_KEY);
+      storedToken = null;
       await storedFields.deleteValue().catch((error: unknown) => console.warn('liveSession was not deleted', error));
     },
   };
