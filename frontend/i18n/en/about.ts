@@ -39,6 +39,9 @@ export const about = {
       title: 'Sea level and magnetic north',
       subtitle: 'EGM96, NGA and NASA. World Magnetic Model, NOAA and BGS',
     },
-    design: { title: 'Type and icons', subtitle: 'IBM Plex Sans (SIL Open Font License). Ionicons (MIT)' },
+    design: {
+      title: 'Type, icons and 3D',
+      subtitle: 'IBM Plex Sans (SIL Open Font License). Ionicons (MIT). MapLibre GL JS (BSD)',
+    },
   },
 } as const;
