@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { brandColors, lightTheme } from '../styles/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
@@ -20,7 +21,7 @@ const BOTTOM_OFFSET = 144;
 
 export function ToastHost() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + BOTTOM_OFFSET;
   const { toasts } = useRuntime();
   const toast = useStoreValue(toasts.store, (state) => state.toast);
 
@@ -35,10 +36,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action, kind = 'success' } = toast;
   return (
-    <View
-      role="status"
-      style={[styles.toast, kind === 'error' && styles.errorToast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <View role="status" style={[styles.toast, kind === 'error' && styles.errorToast, { bottom }]}>
       <Row isFlexible style={styles.content}>
         <Icon name={ICONS[kind]} color={brandColors.white} />
         <AppText variant="small" weight="semibold" color={brandColors.white} style={styles.message}>
