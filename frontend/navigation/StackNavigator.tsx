@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccessibilityLayer } from '../components/modal-stack';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen';
 import { ActivityMapScreen } from '../screens/activities/ActivityMapScreen';
@@ -29,35 +30,40 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 on, a swipe anywhere goes back by default, which competes with drags on maps, charts and sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
-      <Stack.Screen name="ActivityMap" component={ActivityMapScreen} />
-      <Stack.Screen name="ActivityTrim" component={ActivityTrimScreen} />
-      <Stack.Screen name="ActivityShare" component={ActivityShareScreen} />
-      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
-      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
-      <Stack.Screen name="RouteSearch" component={RouteSearchScreen} />
-      <Stack.Screen name="FileImport" component={FileImportScreen} />
-      <Stack.Screen name="Waypoints" component={WaypointsScreen} />
-      <Stack.Screen name="WaypointEdit" component={WaypointEditScreen} />
-      <Stack.Screen name="Layers" component={LayersScreen} />
-      <Stack.Screen name="CustomMapSource" component={CustomMapSourceScreen} />
-      <Stack.Screen name="OfflineDownload" component={OfflineDownloadScreen} />
-      <Stack.Screen name="Terrain" component={TerrainScreen} />
-      <Stack.Screen name="LiveShare" component={LiveShareScreen} />
-      <Stack.Screen name="Sensors" component={SensorsScreen} />
-      <Stack.Screen name="UploadSites" component={UploadSitesScreen} />
-      <Stack.Screen name="StravaLink" component={StravaLinkScreen} />
-      <Stack.Screen name="Tools" component={ToolsScreen} />
-      <Stack.Screen name="Dashboard" component={DashboardScreen} />
-      <Stack.Screen name="DashboardEdit" component={DashboardEditScreen} />
-      <Stack.Screen name="Compass" component={CompassScreen} />
-      <Stack.Screen name="Horizon" component={HorizonScreen} />
-      <Stack.Screen name="GisTool" component={GisToolScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-    </Stack.Navigator>
+    <AccessibilityLayer>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+        <Stack.Screen name="ActivityMap" component={ActivityMapScreen} />
+        <Stack.Screen name="ActivityTrim" component={ActivityTrimScreen} />
+        <Stack.Screen name="ActivityShare" component={ActivityShareScreen} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+        <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+        <Stack.Screen name="RouteSearch" component={RouteSearchScreen} />
+        <Stack.Screen name="FileImport" component={FileImportScreen} />
+        <Stack.Screen name="Waypoints" component={WaypointsScreen} />
+        <Stack.Screen name="WaypointEdit" component={WaypointEditScreen} />
+        <Stack.Screen name="Layers" component={LayersScreen} />
+        <Stack.Screen name="CustomMapSource" component={CustomMapSourceScreen} />
+        <Stack.Screen name="OfflineDownload" component={OfflineDownloadScreen} />
+        <Stack.Screen name="Terrain" component={TerrainScreen} />
+        <Stack.Screen name="LiveShare" component={LiveShareScreen} />
+        <Stack.Screen name="Sensors" component={SensorsScreen} />
+        <Stack.Screen name="UploadSites" component={UploadSitesScreen} />
+        <Stack.Screen name="StravaLink" component={StravaLinkScreen} />
+        <Stack.Screen name="Tools" component={ToolsScreen} />
+        <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="DashboardEdit" component={DashboardEditScreen} />
+        <Stack.Screen name="Compass" component={CompassScreen} />
+        <Stack.Screen name="Horizon" component={HorizonScreen} />
+        <Stack.Screen name="GisTool" component={GisToolScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </AccessibilityLayer>
   );
 }
