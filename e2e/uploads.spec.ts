@@ -18,6 +18,7 @@ test('an upload fails offline and is done after Retry', { tag: '@acceptance-10' 
   await panel.selectOption('Network', 'Online');
   await tapButton(phone, 'Retry');
   await expect(getVisibleText(phone, 'Uploaded to Strava')).toBeVisible();
+  await expect(getVisibleText(phone, 'Your activity is on Strava')).toBeVisible();
   await expect(panel.getLogEntries('Uploaded activities')).toHaveText(['strava: Short walk']);
 });
 

@@ -14,7 +14,13 @@ export function PhoneSection({ standIns: { appLifecycle, connectivityMonitor, di
       <SelectControl
         label="Storage"
         value={useStore(disk.store).mode}
-        optionLabels={{ normal: 'Normal', low: '5 MB free', full: 'Full', unreadable: 'Damaged database' }}
+        optionLabels={{
+          normal: 'Normal',
+          low: '5 MB free',
+          full: 'Full',
+          unreadable: 'Damaged database',
+          hanging: 'Hanging database',
+        }}
         onChange={(mode) => disk.store.setState({ mode })}
       />
       <SelectControl

@@ -2,7 +2,7 @@ import type { FileStorage } from '@tarnway/frontend/services/file-storage';
 import type { SqlDriver } from '@tarnway/frontend/services/sql-driver';
 import { createStandInStore, type StateStorage } from './stand-in-store';
 
-const FREE_BYTE_COUNTS = { normal: 21_400_000_000, low: 5_000_000, full: 0, unreadable: 0 };
+const FREE_BYTE_COUNTS = { normal: 21_400_000_000, low: 5_000_000, full: 0, unreadable: 0, hanging: 21_400_000_000 };
 
 export type DiskMode = keyof typeof FREE_BYTE_COUNTS;
 
@@ -10,9 +10,19 @@ export type DiskMode = keyof typeof FREE_BYTE_COUNTS;
 export function createFakeDisk(stateStorage: StateStorage) {
   const store = createStandInStore<{ mode: DiskMode }>(stateStorage, 'disk', { mode: 'normal' });
 
+  function waitForModeChange(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   function wrapSqlDriver(driver: SqlDriver): SqlDriver {
     return {
       async executeSql(sql, parameters) {
+        if (store.getState().mode === 'hanging') await waitForModeChange();
         const { mode } = store.getState();
         if (mode === 'unreadable') throw new Error('database disk image is malformed');
         if (mode === 'full' && /^\s*(insert|update)/i.test(sql)) throw new Error('database or disk is full');

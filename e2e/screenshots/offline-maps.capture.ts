@@ -78,7 +78,7 @@ test('packs', async ({ page, phone, panel }) => {
   await captureState(phone, 'pack-details', { isDense: true });
   await tapButton(phone, 'Delete');
   await captureState(phone, 'pack-delete');
-  await tapButton(phone, 'Keep');
+  await tapButton(phone, 'Keep it');
   await getPackRow(phone, 'Heron Tarn').click();
   await captureState(phone, 'pack-locked');
 

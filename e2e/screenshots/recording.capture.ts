@@ -96,9 +96,10 @@ test.describe('first use', () => {
     await captureState(phone, 'location-battery-help', { isDense: true });
     await tapButton(phone, 'Close');
     await panel.setChecked('Location services', false);
-    await captureState(phone, 'location-services-off');
+    await captureState(phone, 'location-services-off', { isDense: true });
     await tapButton(phone, 'Pause');
     await tapButton(phone, 'Resume');
+    await expect(phone.getByRole('dialog', { name: 'Location services are off' })).toBeVisible();
     await captureState(phone, 'location-settings-dialog');
   });
 });

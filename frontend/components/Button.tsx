@@ -51,7 +51,13 @@ export function Button({
       disabled={isDisabled || isLoading}
       hitSlop={hitSlop}
       onPress={onPress}
-      style={[styles.button, surfaceStyle, { minHeight }, isFlexible && styles.flexible]}
+      style={[
+        styles.button,
+        surfaceStyle,
+        { minHeight },
+        isFlexible && styles.flexible,
+        isFlexible && size === 'small' && styles.smallFlexible,
+      ]}
     >
       {gradientName && <GradientFill name={gradientName} />}
       {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={foreground} />}
@@ -73,5 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   flexible: { flexGrow: 1, flexShrink: 1 },
+  // Three fit side by side in a card on a narrow screen.
+  smallFlexible: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

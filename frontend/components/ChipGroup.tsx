@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { radius, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { getButtonColors } from './button-colors';
@@ -16,6 +17,7 @@ export function ChipGroup<Value>({
   onSelect,
 }: SelectionProps<Value> & { label: string }) {
   const theme = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row role="radiogroup" aria-label={label} isWrapping>
       {options.map((option) => {
@@ -33,7 +35,7 @@ export function ChipGroup<Value>({
             style={[styles.chip, surfaceStyle]}
           >
             {isSelected && <GradientFill name="primary" />}
-            {icon && <Icon name={icon} size={16} color={foreground} />}
+            {icon && (isSelected || !isNarrow) && <Icon name={icon} size={16} color={foreground} />}
             <AppText variant="small" weight="semibold" color={foreground}>
               {option.label}
             </AppText>

@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { LandscapeIllustration } from './LandscapeIllustration';
 
 const MIN_TALL_SCREEN_HEIGHT = 700;
+const BADGE_BORDER_WIDTH = 5;
 
 interface EmptyStateProps {
   title: string;
@@ -24,12 +25,13 @@ interface EmptyStateProps {
 export function EmptyState({ title, message, problemIcon, children }: EmptyStateProps) {
   const styles = useStyles();
   const size = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT ? 120 : 220;
+  const badgeSize = size / 4 + 2 * BADGE_BORDER_WIDTH;
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       <View>
         <LandscapeIllustration size={size} variant={problemIcon ? 'fog' : 'summit'} />
         {problemIcon && (
-          <View style={[styles.badge, { padding: size / 18 }]}>
+          <View style={[styles.badge, { width: badgeSize, height: badgeSize }]}>
             <Icon name={problemIcon} size={size / 7} color={brandColors.white} />
           </View>
         )}
@@ -53,7 +55,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     right: 0,
     bottom: 0,
-    borderWidth: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BADGE_BORDER_WIDTH,
     borderColor: colors.page,
     borderRadius: radius.pill,
     backgroundColor: colors.toast,

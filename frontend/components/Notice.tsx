@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { Tone } from '../styles/theme';
 import { radius, spacing } from '../styles/tokens';
 import { Button, type ButtonProps } from './Button';
@@ -22,15 +23,16 @@ export interface NoticeProps {
   isFloating?: boolean;
 }
 
-/** A banner that explains a state and offers its next step. */
+/** A banner that explains a state and offers its next step. On a narrow screen, the text takes the icon's width. */
 export function Notice({ icon, tone, title, message, actions = [], onDismiss, isFloating }: NoticeProps) {
   const { t } = useTranslation();
   const { tones, shadows } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const toneStyle = { backgroundColor: tones[tone].tint, borderColor: tones[tone].badge };
   return (
     <Column role="alert" gap="sm" style={[styles.notice, toneStyle, isFloating && { boxShadow: shadows.floating }]}>
       <Row gap="md">
-        <IconBadge variant="solid" icon={icon} tone={tone} />
+        {!isNarrow && <IconBadge variant="solid" icon={icon} tone={tone} />}
         <TitleBlock title={title} subtitle={message} />
         {onDismiss && (
           <RoundButton

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Measurement } from '../i18n/formatter';
+import { spacing } from '../styles/tokens';
 import { Column, Row } from './Flex';
 import { RoundButton } from './RoundButton';
 import { ValueText } from './ValueText';
@@ -29,7 +30,7 @@ export function Stepper({ label, steps, value, formatValue, onChange }: StepperP
         isDisabled={lowerValue === value}
         onPress={() => onChange(lowerValue)}
       />
-      <Column align="center" aria-live="polite" style={{ minWidth: 56 }}>
+      <Column align="center" aria-live="polite" style={{ minWidth: 56, paddingHorizontal: spacing.xs }}>
         <ValueText size="label" measurement={formatValue(value)} />
       </Column>
       <RoundButton

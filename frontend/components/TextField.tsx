@@ -1,7 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
-import { fontFamilies, MAX_FONT_SCALE, radius, spacing } from '../styles/tokens';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { fontFamilies, MAX_FONT_SCALE, radius, spacing, typography } from '../styles/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Column } from './Flex';
@@ -28,6 +29,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors, tones, isDark } = useTheme();
+  const { fontSize } = typography[useIsNarrowScreen() ? 'small' : 'body'];
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
@@ -49,7 +51,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, !inputProps.value && styles.emptyInput, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            { fontSize },
+            !inputProps.value && styles.emptyInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
           {...inputProps}
         />
         {accessory && <View style={styles.accessory}>{accessory}</View>}
@@ -86,7 +93,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingHorizontal: 10,
     color: colors.text,
     fontFamily: fontFamilies.semibold,
-    fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

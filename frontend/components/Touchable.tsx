@@ -12,11 +12,13 @@ const DISABLED_STYLE = { opacity: 0.45 };
 
 /** The base of every control: a button role by default, and visible pressed and disabled states. */
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+  // A busy control takes no presses, but its label must stay readable.
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE, pressableProps.disabled && DISABLED_STYLE]}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE, isDimmed && DISABLED_STYLE]}
       {...pressableProps}
     />
   );

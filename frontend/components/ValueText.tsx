@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Measurement } from '../i18n/formatter';
+import { MISSING_VALUE, type Measurement } from '../i18n/formatter';
 import type { Tone } from '../styles/theme';
 import { AppText } from './AppText';
 
@@ -19,14 +19,14 @@ interface ValueTextProps {
   tone?: Tone;
 }
 
-/** A bold value followed by its smaller, secondary unit. */
+/** A bold value followed by its smaller, secondary unit. A missing value has no unit. */
 export function ValueText({ measurement, size = 'title', tone }: ValueTextProps) {
   return (
     <View style={styles.line}>
       <AppText variant={size} weight="bold" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {measurement.value}
       </AppText>
-      {measurement.unit ? (
+      {measurement.unit && measurement.value !== MISSING_VALUE ? (
         <AppText variant={UNIT_VARIANTS[size]} weight="medium" tone="neutral">
           {`\u00A0${measurement.unit}`}
         </AppText>

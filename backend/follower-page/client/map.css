@@ -51,10 +51,18 @@
 
 #map .leaflet-control-scale {
   margin: 16px;
+  padding: 4px 8px 6px;
+  border-radius: 8px;
+  background: #ffffffe0;
 }
 
-#map .leaflet-control-scale-line {
-  border-color: #2a2a2a;
+#map .leaflet-control-scale .leaflet-control-scale-line {
+  margin: 0;
+  padding: 2px 0;
+  border: 0;
+  border-bottom: 2px solid;
+  background: none;
+  text-shadow: none;
   color: #2a2a2a;
   font-size: 0.6875rem;
   font-weight: 600;

@@ -99,7 +99,7 @@ export const activities = {
     removed: 'Removed',
     action: 'Trim activity',
     confirmTitle: 'Trim this activity?',
-    confirmMessage: 'This removes {{duration}} and about {{distance}} of the track. You can’t undo it.',
+    confirmMessage: 'This removes {{duration}} and about {{distance}} of the track. This can’t be undone.',
     confirm: 'Trim',
     done: 'Activity trimmed',
   },

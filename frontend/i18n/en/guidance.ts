@@ -90,7 +90,7 @@ export const guidance = {
   locationOff: {
     title: 'Navigation needs your location',
     message: 'Alerts are off until you allow precise location.',
-    action: 'Turn on location',
+    action: 'Allow location',
   },
   backtrack: {
     action: 'Backtrack',

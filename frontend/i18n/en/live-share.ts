@@ -53,7 +53,7 @@ export const liveShare = {
     noLocation: {
       title: 'Location is off',
       message: 'Tarnway needs your precise location to share it.',
-      action: 'Turn on location',
+      action: 'Allow location',
     },
     searching: { title: 'Waiting for GPS', message: 'Your position is sent as soon as it’s found.' },
   },

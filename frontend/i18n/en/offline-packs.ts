@@ -33,7 +33,7 @@ export const offlinePacks = {
     message: '“{{name}}” will no longer show without a connection.',
     cancelTitle: 'Cancel this download?',
     cancelMessage: 'What has been downloaded of “{{name}}” will be deleted.',
-    keep: 'Keep',
+    keep: 'Keep it',
   },
   toasts: {
     done: '“{{name}}” is ready offline',

@@ -1,6 +1,6 @@
 export const userData = {
   title: 'Your data',
-  subtitle: 'Stays on this phone until you upload it',
+  subtitle: 'On this phone until you upload it',
   percent: '{{percent}}%',
   export: {
     title: 'Export everything',
@@ -30,7 +30,7 @@ export const userData = {
     title: 'Delete all data',
     confirmTitle: 'Delete all data?',
     confirmMessage:
-      'This erases your activities, routes, waypoints, offline maps, sensors, linked sites and settings from this phone. It also ends navigation and live sharing, and discards a recording in progress. You can’t undo it.',
+      'This erases your activities, routes, waypoints, offline maps, sensors, linked sites and settings from this phone. It also ends navigation and live sharing, and discards a recording in progress. This can’t be undone.',
     confirm: 'Delete everything',
     done: 'All data deleted',
   },

@@ -50,7 +50,14 @@ function MapContent({ activity }: { activity: ActivityDetail }) {
   const [chartName, setChartName] = useState(chartNames[0]);
   return (
     <Column isFlexible>
-      <ActivityMap isFullScreen hasScaleBar segments={segments} fitBounds={bounds} cursor={cursor.position}>
+      <ActivityMap
+        isFullScreen
+        hasScaleBar
+        topInset={insets.top + spacing.xl}
+        segments={segments}
+        fitBounds={bounds}
+        cursor={cursor.position}
+      >
         <View style={{ position: 'absolute', top: insets.top + spacing.sm, left: spacing.lg }}>
           <RoundButton
             variant="floating"

@@ -13,6 +13,7 @@ import { Pill } from '../../components/Pill';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { ImportPreview, ImportSelection } from '../../features/file-import/types';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../styles/tokens';
 import { RouteMap } from '../routes/RouteMap';
 import { ImportSelectionList } from './ImportSelectionList';
@@ -29,6 +30,7 @@ interface PreviewProps {
 
 function FileCard({ fileName, preview, selection }: PreviewProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { lines, waypoints } = preview;
   const drawnLines = selection.lines.length > 0 ? selection.lines : lines;
   const mapContent = useMemo(() => {
@@ -46,14 +48,14 @@ function FileCard({ fileName, preview, selection }: PreviewProps) {
   ];
   return (
     <Card variant="flush">
-      <RouteMap style={styles.map} isInteractive={false} {...mapContent} />
+      <RouteMap style={{ height: isNarrow ? 140 : 190 }} isInteractive={false} {...mapContent} />
       <View style={styles.heading}>
         <CardHeading
           icon="document"
           tone="action"
           title={fileName || preview.title}
           subtitle={counts.filter(Boolean).join(' · ')}
-          accessory={<Pill label={t(`fileImport.formats.${preview.format}`)} />}
+          accessory={!isNarrow && <Pill label={t(`fileImport.formats.${preview.format}`)} />}
         />
       </View>
     </Card>
@@ -105,6 +107,5 @@ export function ImportPreviewCards({ onOpenSaved, ...previewProps }: PreviewProp
 }
 
 const styles = StyleSheet.create({
-  map: { height: 190 },
   heading: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg - 1 },
 });

@@ -1,7 +1,7 @@
 import type { Attitude } from '@tarnway/core/motion/attitude';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Flex';
@@ -18,8 +18,10 @@ import type { Tone } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
 
 const GAUGE_RANGE_DEG = 45;
-const GAUGE_LABELS = [`−${GAUGE_RANGE_DEG}°`, `${GAUGE_RANGE_DEG}°`];
+const GAUGE_LABELS = [`−${GAUGE_RANGE_DEG}°`, '0', `+${GAUGE_RANGE_DEG}°`];
 const DOT_SIZE = 16;
+/** The unscaled width of the bar between the zero tick and the dot. */
+const FILL_WIDTH = 100;
 
 const APPEARANCES = {
   pitchDeg: { icon: 'swap-vertical', tone: 'action' },
@@ -30,13 +32,16 @@ function AngleGauge({ angleDeg, tone }: { angleDeg: SharedValue<number>; tone: T
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].main;
   const [{ width }, handleLayout] = useLayoutSize();
-  const dotStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (clamp(angleDeg.get() / GAUGE_RANGE_DEG, -1, 1) * (width - DOT_SIZE)) / 2 }],
+  const dotOffset = useDerivedValue(() => (clamp(angleDeg.get() / GAUGE_RANGE_DEG, -1, 1) * (width - DOT_SIZE)) / 2);
+  const dotStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dotOffset.get() }] }));
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: dotOffset.get() / 2 }, { scaleX: Math.abs(dotOffset.get()) / FILL_WIDTH }],
   }));
   return (
     <Column aria-hidden>
       <View onLayout={handleLayout} style={styles.gauge}>
         <View style={styles.track} />
+        <Animated.View style={[styles.fill, { backgroundColor }, fillStyle]} />
         <View style={styles.zeroTick} />
         <Animated.View style={[styles.dot, { backgroundColor }, dotStyle]} />
       </View>
@@ -89,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { flex: 1, gap: 6 },
   gauge: { height: 22, alignItems: 'center', justifyContent: 'center' },
   track: { alignSelf: 'stretch', height: 6, borderRadius: radius.pill, backgroundColor: colors.inset },
+  fill: { position: 'absolute', width: FILL_WIDTH, height: 6 },
   zeroTick: { position: 'absolute', width: 2, height: 22, backgroundColor: colors.text },
   dot: {
     position: 'absolute',

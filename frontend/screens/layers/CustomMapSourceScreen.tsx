@@ -123,6 +123,7 @@ export function CustomMapSourceScreen() {
       <SourcePreviewCard preview={preview} />
       <Dialog
         isOpen={guard.isConfirming}
+        icon="trash"
         tone="danger"
         title={t('layers.custom.discard.title')}
         message={t('layers.custom.discard.message')}

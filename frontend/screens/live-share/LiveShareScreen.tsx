@@ -13,20 +13,21 @@ import { StopDialog } from './StopDialog';
 function UnavailableView() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const footer = (
+    <Button
+      isFlexible
+      icon="map-outline"
+      label={t('liveShare.unavailable.action')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+    />
+  );
   return (
-    <Screen title={t('liveShare.title')}>
+    <Screen title={t('liveShare.title')} footer={footer}>
       <EmptyState
         problemIcon="server-outline"
         title={t('liveShare.unavailable.title')}
         message={t('liveShare.unavailable.message')}
-      >
-        <Button
-          variant="tinted"
-          icon="map-outline"
-          label={t('liveShare.unavailable.action')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
-        />
-      </EmptyState>
+      />
     </Screen>
   );
 }

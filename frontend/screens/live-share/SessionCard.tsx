@@ -50,7 +50,7 @@ export function SessionCard({ session, status }: { session: LiveSession; status:
       <SessionTiles session={session} tone={tone} />
       <Button
         size="small"
-        variant={isPaused ? 'solid' : 'outlined'}
+        variant={isPaused ? 'primary' : 'outlined'}
         icon={isPaused ? 'play' : 'pause'}
         label={t(`liveShare.session.${session.state}.action`)}
         onPress={togglePause}

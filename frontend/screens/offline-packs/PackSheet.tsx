@@ -81,8 +81,8 @@ export function PackSheet({ pack, onRename, onDelete, onClose }: PackSheetProps)
         />
       </Grid>
       <InsetList>
-        <ListRow icon="create-outline" title={t('common.actions.rename')} onPress={onRename} />
-        <ListRow isDestructive icon="trash-outline" title={t('common.actions.delete')} onPress={onDelete} />
+        <ListRow icon="create-outline" title={t('common.actions.rename')} accessory={false} onPress={onRename} />
+        <ListRow isDestructive icon="trash" title={t('common.actions.delete')} accessory={false} onPress={onDelete} />
       </InsetList>
     </Sheet>
   );

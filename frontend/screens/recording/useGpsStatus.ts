@@ -15,8 +15,8 @@ export const SIGNAL_APPEARANCES: Record<GpsSignal, { icon: IconName; tone: Tone 
 
 export function useGpsStatus(): { signal: GpsSignal; accuracy: string } {
   const { formatShortLength } = useFormatter();
-  return useStoreValue(useRuntime().location.store, ({ signal, fix }) => ({
-    signal,
+  return useStoreValue(useRuntime().location.store, ({ availability, signal, fix }) => ({
+    signal: availability === 'servicesOff' ? 'off' : signal,
     accuracy: formatShortLength(fix?.accuracyM ?? null).text,
   }));
 }

@@ -1,14 +1,13 @@
 import type { RouteOverview } from '@tarnway/core/route/types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
 import { RenameDialog } from '../../components/RenameDialog';
 import { RoundButton } from '../../components/RoundButton';
 import { Sheet } from '../../components/Sheet';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
@@ -19,7 +18,7 @@ export function RouteActionsButton({ route }: { route: RouteOverview }) {
   const { routes, toasts } = useRuntime();
   const [openLayer, setOpenLayer] = useState<'actions' | 'rename' | null>(null);
   const closeLayer = () => setOpenLayer(null);
-  const spinner = <ActivityIndicator aria-hidden color={useTheme().tones.action.main} />;
+  const spinner = <ActivityIndicator aria-hidden size={18} />;
 
   const [reverseRoute, isReversing] = useAsyncAction(async () => {
     await routes.reverseRoute(route.id);
@@ -47,7 +46,7 @@ export function RouteActionsButton({ route }: { route: RouteOverview }) {
       <Sheet isOpen={openLayer === 'actions'} title={route.name} onClose={closeLayer}>
         <InsetList>
           <ListRow
-            icon="swap-horizontal"
+            icon="swap-vertical"
             tone="route"
             title={t('routes.actions.reverse')}
             subtitle={t('routes.actions.reverseHint')}
@@ -55,7 +54,7 @@ export function RouteActionsButton({ route }: { route: RouteOverview }) {
             onPress={reverseRoute}
           />
           <ListRow
-            icon="pencil"
+            icon="create-outline"
             title={t('common.actions.rename')}
             accessory={false}
             onPress={() => setOpenLayer('rename')}

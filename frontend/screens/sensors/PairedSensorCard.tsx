@@ -76,13 +76,15 @@ export function PairedSensorCard({ sensor }: { sensor: Sensor }) {
           <Pill {...STATUS_APPEARANCES[status]} label={t(`sensors.statuses.${status}`)} />
           {sensor.lastBattery !== null && <BatteryPill percent={sensor.lastBattery} />}
         </Row>
-        <Button
-          size="small"
-          variant="plain"
-          label={t('sensors.forget')}
-          accessibilityLabel={t('sensors.forgetSensor', { name: sensor.name })}
-          onPress={forgetSensor}
-        />
+        <Column style={styles.forgetButton}>
+          <Button
+            size="small"
+            variant="plain"
+            label={t('sensors.forget')}
+            accessibilityLabel={t('sensors.forgetSensor', { name: sensor.name })}
+            onPress={forgetSensor}
+          />
+        </Column>
       </Row>
     </Card>
   );
@@ -90,4 +92,6 @@ export function PairedSensorCard({ sensor }: { sensor: Sensor }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   footer: { marginBottom: -spacing.sm, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+  // Aligns the button's label with the reading above it.
+  forgetButton: { marginRight: -spacing.lg },
 }));

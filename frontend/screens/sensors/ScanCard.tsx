@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
+import { EmptyState } from '../../components/EmptyState';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -46,13 +47,17 @@ export function ScanCard() {
   const unpairedSensors = groupSensorsByType(discoveredSensors).filter((sensor) => !pairedIds.includes(sensor.id));
   const finishedState = unpairedSensors.length > 0 ? 'found' : 'nothingFound';
   const state = phase === 'finished' ? finishedState : phase;
+  const title = t(`sensors.scan.${state}.title`);
+  const subtitle = t(`sensors.scan.${state}.subtitle`);
+  const isScreenEmpty = state !== 'scanning' && pairedIds.length === 0 && unpairedSensors.length === 0;
+  if (isScreenEmpty) return <EmptyState problemIcon="bluetooth" title={title} message={subtitle} />;
   return (
     <Card>
       <CardHeading
         icon={state === 'failed' ? 'alert' : 'bluetooth'}
         tone={state === 'failed' ? 'danger' : 'action'}
-        title={t(`sensors.scan.${state}.title`)}
-        subtitle={t(`sensors.scan.${state}.subtitle`)}
+        title={title}
+        subtitle={subtitle}
         accessory={state === 'scanning' && <ActivityIndicator aria-hidden size={24} />}
       />
       {unpairedSensors.length > 0 && (

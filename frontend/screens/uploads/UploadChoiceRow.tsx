@@ -8,6 +8,7 @@ import type { UploadRecord } from '../../database/schema/uploads';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { UploadSite } from '../../services/activity-uploader';
 import { spacing } from '../../styles/tokens';
+import { useActivityUpload } from './useActivityUpload';
 import { useUploadSite } from './useUploadSite';
 
 interface UploadChoiceRowProps {
@@ -20,15 +21,9 @@ interface UploadChoiceRowProps {
 /** Offers the next step toward having the activity on `site`. */
 export function UploadChoiceRow({ site, activityId, record, onChoose }: UploadChoiceRowProps) {
   const { t } = useTranslation();
-  const { uploads, activities, toasts } = useRuntime();
+  const { uploads, activities } = useRuntime();
   const { siteName, icon, tone, account, hasDirectUpload, startLinking, openSite } = useUploadSite(site);
-  const [uploadActivity] = useAsyncAction(async () => {
-    const result = await uploads.uploadActivity(activityId, site);
-    if (!result) return;
-    // The status banner may be scrolled out of view, or the user may have left the screen.
-    if (result.error === null) toasts.showToast({ message: t('uploads.doneToast', { siteName }) });
-    else toasts.showToast({ kind: 'error', message: t('uploads.failedToast', { siteName }) });
-  });
+  const uploadActivity = useActivityUpload(activityId, site);
   const [openRemoteActivity] = useAsyncAction(uploads.openRemoteActivity);
   const [exportGpx, isExporting] = useAsyncAction(() => activities.exportActivity(activityId));
 

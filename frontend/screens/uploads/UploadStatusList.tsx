@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Tone } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { useActivityUpload } from './useActivityUpload';
 import { useUploadRecords } from './useUploadRecords';
 import { useUploadSite } from './useUploadSite';
 
@@ -27,7 +28,7 @@ function UploadAction({ record }: { record: UploadRecord }) {
   const { t } = useTranslation();
   const { uploads } = useRuntime();
   const { siteName, account, startLinking } = useUploadSite(record.site);
-  const [retryUpload] = useAsyncAction(() => uploads.uploadActivity(record.activityId, record.site));
+  const retryUpload = useActivityUpload(record.activityId, record.site);
   const [openRemoteActivity] = useAsyncAction(() => uploads.openRemoteActivity(record));
   const buttonProps = { size: 'small', variant: 'outlined', tone: STATE_STYLES[record.state].tone } as const;
 

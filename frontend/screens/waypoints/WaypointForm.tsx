@@ -108,6 +108,7 @@ export function WaypointForm({ waypointId, initialDraft }: WaypointFormProps) {
       />
       <Dialog
         isOpen={guard.isConfirming}
+        icon="trash"
         tone="danger"
         title={t('waypoints.discard.title')}
         message={t('waypoints.discard.message')}
