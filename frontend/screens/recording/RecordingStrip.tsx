@@ -26,6 +26,8 @@ export function RecordingStrip({ hasStopButton }: { hasStopButton: boolean }) {
   const { t } = useTranslation();
   const status = useRecordingStatus();
   const pauseButtonProps = usePauseButtonProps();
+  const isNarrow = useIsNarrowScreen();
+  const isStopVisible = hasStopButton || status === 'paused';
   if (status === 'idle') {
     return (
       <Row>
@@ -41,14 +43,14 @@ export function RecordingStrip({ hasStopButton }: { hasStopButton: boolean }) {
       <Column isFlexible gap="xs">
         <Row gap="xs" isWrapping>
           <StatusPill variant="tinted" />
-          <SensorsPill />
+          {!(isNarrow && isStopVisible) && <SensorsPill />}
         </Row>
         <Row gap="md">
           <StripValue id="duration" />
           <StripValue id="distance" />
         </Row>
       </Column>
-      {(status === 'paused' || hasStopButton) && <StopButton isRound />}
+      {isStopVisible && <StopButton isRound />}
       <RoundButton {...pauseButtonProps} />
     </Row>
   );
