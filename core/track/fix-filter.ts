@@ -8,6 +8,8 @@ const MAX_SPEED_GAIN_MPS = 30;
 /** Rejected fixes agree with each other up to the speed of an airliner. */
 const MAX_RELOCATION_SPEED_MPS = 300;
 const RELOCATION_FIX_COUNT = 5;
+/** A fix that is this many times nearer to the rejected fixes than to the track belongs to them. */
+const CANDIDATE_PROXIMITY_RATIO = 3;
 
 interface FilteredFix extends SmoothedFix {
   /** True if the earlier fixes were proven wrong, so that no line may connect them to this one. */
@@ -25,6 +27,12 @@ export function createFixFilter() {
   /** The consecutive rejected fixes that agree with each other. */
   let candidate: { smoother: FixSmoother; fixCount: number } | null = null;
   let lastTimeMs = -Infinity;
+
+  function isJump({ raw, speedMps }: SmoothedFix, fix: Fix): boolean {
+    const candidateDistanceM = candidate ? computeDistanceM(candidate.smoother.getOutput().raw, fix) : Infinity;
+    if (CANDIDATE_PROXIMITY_RATIO * candidateDistanceM < computeDistanceM(raw, fix)) return true;
+    return !isReachable(raw, fix, 2 * Math.max(speedMps, raw.speedMps ?? 0) + MAX_SPEED_GAIN_MPS);
+  }
 
   function addJump(fix: Fix): FilteredFix | null {
     if (candidate && isReachable(candidate.smoother.getOutput().raw, fix, MAX_RELOCATION_SPEED_MPS)) {
@@ -44,8 +52,7 @@ export function createFixFilter() {
     if (!isAccurateFix(fix) || fix.timeMs <= lastTimeMs) return null;
     lastTimeMs = fix.timeMs;
     if (smoother) {
-      const { raw, speedMps } = smoother.getOutput();
-      if (!isReachable(raw, fix, 2 * speedMps + MAX_SPEED_GAIN_MPS)) return addJump(fix);
+      if (isJump(smoother.getOutput(), fix)) return addJump(fix);
       smoother.addFix(fix);
     }
     smoother ??= createFixSmoother(fix);

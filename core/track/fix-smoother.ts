@@ -36,9 +36,8 @@ export function createFixSmoother(firstFix: Fix) {
   function addFix(fix: Fix): void {
     const elapsedS = (fix.timeMs - output.raw.timeMs) / 1000;
     motion = estimateMotion(fix, elapsedS);
-    const travelM = motion.speedMps * elapsedS;
-    const { lat, lon } = smoothPosition(fix, motion, travelM);
-    const ele = fix.ele === null ? null : addElevation(fix.ele, travelM, elapsedS);
+    const { lat, lon } = smoothPosition(fix, motion);
+    const ele = fix.ele === null ? null : addElevation(fix.ele, motion.travelM, elapsedS);
     output = { lat, lon, ele, speedMps: motion.speedMps, raw: fix };
   }
 

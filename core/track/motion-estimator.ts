@@ -2,6 +2,7 @@ import { interpolatePosition } from '../geo/interpolate-position';
 import { computeDistanceM } from '../geo/sphere';
 import type { LatLon } from '../geo/types';
 import { clampNumber, interpolateLinear } from '../math/number';
+import { createJitterEstimator } from './noise-estimators';
 import type { Fix } from './types';
 
 const AVERAGING_TIME_S = 2.5;
@@ -9,26 +10,37 @@ const AVERAGING_TIME_S = 2.5;
 const MIN_DETECTABLE_SPEED_MPS = 0.2;
 /** A receiver at rest reports less than this. A lower value proves nothing, because some receivers always report 0. */
 const MIN_TRUSTED_SPEED_MPS = 0.6;
+const MIN_TRUSTED_FIX_COUNT = 3;
+/** Limits the measured travel, so that one stray fix does not switch the smoothing off. */
+const MAX_ACCELERATION_MPS2 = 2;
 const NOISE_RADIUS_PER_ACCURACY = 3.2;
-const NOISE_RADIUS_RANGE_M = [15, 30] as const;
+const NOISE_RADIUS_RANGE_M = [17, 30] as const;
 /** As a fraction of the noise radius. A short baseline follows the speed through a hairpin. */
 const SPEED_BASELINE_RATIO = 0.25;
+const SPEED_BASELINE_PER_JITTER = 5;
 
 export interface Motion {
   /** The average position of the last few seconds. */
   center: LatLon;
   /** A displacement within this radius can be noise. */
   noiseRadiusM: number;
+  /** The standard deviation of the noise from one fix to the next. */
+  jitterM: number;
   /** Exactly 0 at rest. */
   speedMps: number;
+  /** The distance since the previous fix. */
+  travelM: number;
 }
 
 /** The user is moving if the position has recently crossed the noise radius, or if the receiver reports a speed. */
 export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: number) => Motion {
   /** The newest entry is first. */
   const history = [{ center: firstFix as LatLon, timeMs: firstFix.timeMs }];
+  const estimateJitterM = createJitterEstimator(firstFix);
   let center: LatLon = firstFix;
   let reportedSpeedMps = firstFix.speedMps ?? 0;
+  let trustedFixCount = reportedSpeedMps >= MIN_TRUSTED_SPEED_MPS ? MIN_TRUSTED_FIX_COUNT : 0;
+  let travelSpeedMps = reportedSpeedMps;
 
   function measureSpeedMps(timeMs: number, baselineM: number): number {
     const origin = history.find((entry) => computeDistanceM(entry.center, center) > baselineM);
@@ -41,13 +53,22 @@ export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: numbe
     reportedSpeedMps = interpolateLinear(reportedSpeedMps, fix.speedMps ?? 0, weight);
     const noiseRadiusM = clampNumber(NOISE_RADIUS_PER_ACCURACY * fix.accuracyM, ...NOISE_RADIUS_RANGE_M);
     const isMoving = measureSpeedMps(fix.timeMs, noiseRadiusM) > 0;
-    const measuredSpeedMps = isMoving ? measureSpeedMps(fix.timeMs, SPEED_BASELINE_RATIO * noiseRadiusM) : 0;
+    const jitterM = estimateJitterM(fix);
+    const baselineM = clampNumber(
+      SPEED_BASELINE_PER_JITTER * jitterM,
+      SPEED_BASELINE_RATIO * noiseRadiusM,
+      noiseRadiusM,
+    );
+    const measuredSpeedMps = isMoving ? measureSpeedMps(fix.timeMs, baselineM) : 0;
 
     history.unshift({ center, timeMs: fix.timeMs });
     const oldestTimeMs = fix.timeMs - (noiseRadiusM / MIN_DETECTABLE_SPEED_MPS) * 1000;
     while ((history.at(-1)?.timeMs ?? Infinity) < oldestTimeMs) history.pop();
 
-    const trustedSpeedMps = reportedSpeedMps >= MIN_TRUSTED_SPEED_MPS ? reportedSpeedMps : 0;
-    return { center, noiseRadiusM, speedMps: Math.max(measuredSpeedMps, trustedSpeedMps) };
+    trustedFixCount = reportedSpeedMps >= MIN_TRUSTED_SPEED_MPS ? trustedFixCount + 1 : 0;
+    const trustedSpeedMps = trustedFixCount >= MIN_TRUSTED_FIX_COUNT ? reportedSpeedMps : 0;
+    const speedMps = Math.max(measuredSpeedMps, trustedSpeedMps);
+    travelSpeedMps = Math.max(Math.min(speedMps, travelSpeedMps + MAX_ACCELERATION_MPS2 * elapsedS), trustedSpeedMps);
+    return { center, noiseRadiusM, jitterM, speedMps, travelM: travelSpeedMps * elapsedS };
   };
 }
