@@ -16,6 +16,8 @@ interface Hypothesis {
   cost: number;
   /** Recent net movement against the direction of the route. */
   backwardM: number;
+  /** The net loss since joining. Tight switchbacks that are walked backward match as forward legs and short jumps back. */
+  lostProgressM: number;
 }
 
 /** The hypotheses as they stood at `anchor`, which is null until the first match. */
@@ -50,6 +52,9 @@ const SWITCH_COST = 3;
 const OPPOSITE_COURSE_COST = 25;
 const MIN_COURSE_SPEED_MPS = 0.5;
 const MAX_BACKWARD_M = 150;
+const MAX_LOST_PROGRESS_M = 250;
+/** A longer jump, or one from the end of a loop to its start, says nothing about the direction. */
+const MAX_SWITCHBACK_JUMP_M = 1000;
 const MAX_SPEED_MPS = 40;
 /** Where many laps overlap, only the nearest passes and those near the last match are considered. */
 const NEAREST_PROJECTION_COUNT = 16;
@@ -59,7 +64,7 @@ const MIN_HYPOTHESIS_SEPARATION_M = 25;
 
 /** The first match prefers a pass at or shortly after `distanceAlongM`. */
 export function createMatcherState(distanceAlongM: number): MatcherState {
-  return { anchor: null, previousFix: null, hypotheses: [{ distanceAlongM, cost: 0, backwardM: 0 }] };
+  return { anchor: null, previousFix: null, hypotheses: [{ distanceAlongM, cost: 0, backwardM: 0, lostProgressM: 0 }] };
 }
 
 /** Logarithmic, so that steady evidence overturns even a distant hypothesis within about 100 m. */
@@ -68,15 +73,22 @@ function computeJumpCost(advanceM: number, movedM: number): number {
   return JUMP_COST_SCALE_M * Math.log1p(jumpM / JUMP_COST_SCALE_M) * (advanceM < 0 ? BACKWARD_JUMP_WEIGHT : 1);
 }
 
-function extendHypothesis(previous: Hypothesis, projection: RouteProjection, movedM: number): ProgressMatch {
+function extendHypothesis(
+  index: SegmentIndex,
+  previous: Hypothesis,
+  projection: RouteProjection,
+  movedM: number,
+): ProgressMatch {
   const advanceM = projection.distanceAlongM - previous.distanceAlongM;
   const stepM = Math.min(movedM, MAX_DIRECTION_STEP_M);
   const forwardM = clampNumber(advanceM, -stepM, stepM);
+  const progressM = Math.abs(advanceM) <= Math.min(MAX_SWITCHBACK_JUMP_M, index.lengthM / 2) ? advanceM : 0;
   return {
     projection,
     distanceAlongM: projection.distanceAlongM,
     cost: previous.cost + stepM - forwardM + computeJumpCost(advanceM, movedM),
     backwardM: clampNumber(previous.backwardM - Math.max(advanceM, -stepM), 0, MAX_BACKWARD_M),
+    lostProgressM: Math.min(previous.lostProgressM - progressM, MAX_LOST_PROGRESS_M),
   };
 }
 
@@ -90,14 +102,18 @@ function selectLowest(matches: ProgressMatch[], getScore: (match: ProgressMatch)
   return matches.reduce((lowest, match) => (getScore(match) < getScore(lowest) ? match : lowest));
 }
 
+function toHypothesis({ distanceAlongM, backwardM, lostProgressM }: ProgressMatch, cost: number): Hypothesis {
+  return { distanceAlongM, cost, backwardM, lostProgressM };
+}
+
 /** Keeps `best`, and the cheapest match of each other pass. */
 function pruneHypotheses(best: ProgressMatch, matches: ProgressMatch[]): Hypothesis[] {
-  const hypotheses = [{ distanceAlongM: best.distanceAlongM, cost: 0, backwardM: best.backwardM }];
-  for (const { distanceAlongM, cost, backwardM } of matches.sort((first, second) => first.cost - second.cost)) {
+  const hypotheses = [toHypothesis(best, 0)];
+  for (const match of matches.sort((first, second) => first.cost - second.cost)) {
     const isSeparate = hypotheses.every(
-      (hypothesis) => Math.abs(hypothesis.distanceAlongM - distanceAlongM) >= MIN_HYPOTHESIS_SEPARATION_M,
+      (hypothesis) => Math.abs(hypothesis.distanceAlongM - match.distanceAlongM) >= MIN_HYPOTHESIS_SEPARATION_M,
     );
-    if (isSeparate) hypotheses.push({ distanceAlongM, cost: cost - best.cost + SWITCH_COST, backwardM });
+    if (isSeparate) hypotheses.push(toHypothesis(match, match.cost - best.cost + SWITCH_COST));
   }
   return hypotheses.slice(0, MAX_HYPOTHESIS_COUNT);
 }
@@ -121,9 +137,10 @@ export function matchProgress(
       rank < NEAREST_PROJECTION_COUNT || Math.abs(distanceAlongM - lastMatchM) < movedM + CONTINUATION_RANGE_M,
   );
   const matches = candidates.map((projection) => {
-    const extensions = state.hypotheses.map((hypothesis) => extendHypothesis(hypothesis, projection, movedM));
+    const extensions = state.hypotheses.map((hypothesis) => extendHypothesis(index, hypothesis, projection, movedM));
     const match = selectLowest(extensions, ({ cost }) => cost);
     if (!state.anchor) {
+      match.lostProgressM = 0;
       match.cost *= FIRST_JUMP_WEIGHT;
       if (isCourseOpposite(index, projection.edgeIndex, fix)) match.cost += OPPOSITE_COURSE_COST;
     }

@@ -186,9 +186,35 @@ describe('progress', () => {
     expect(follower.state.isMovingBackward).toBe(true);
     expect(follower.alertTypes).toEqual([]);
   });
+
+  it('detects that tight switchbacks are walked backward', () => {
+    const points = Array.from({ length: 30 }, (_, index) => [(index % 2) * 60, index * 12]);
+    const follower = createFollower(points);
+    follower.walkPath(points.slice(-11).reverse());
+    expect(follower.state.isMovingBackward).toBe(true);
+  });
 });
 
 describe('arrival', () => {
+  it('does not alert on the way to the start along the last 150 m of a loop', () => {
+    const follower = createFollower(SQUARE);
+    follower.walkPath([
+      [150, 0],
+      [0, 0],
+    ]);
+    expect(follower.alertTypes).toEqual([]);
+  });
+
+  it('does not alert when the user returns to the start after 150 m', () => {
+    const follower = createFollower(OUT_AND_BACK);
+    follower.walkPath([
+      [0, 0],
+      [0, 150],
+      [0, 0],
+    ]);
+    expect(follower.alertTypes).toEqual([]);
+  });
+
   it('alerts once, at the end of a loop', () => {
     const follower = createFollower(SQUARE);
     follower.walkPath(SQUARE.slice(0, -1));

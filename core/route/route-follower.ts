@@ -45,6 +45,8 @@ const MAX_ARRIVAL_REMAINING_M = 200;
 /** Guidance resumes for a user who is on the route this far from its end again, as on a second lap. */
 const ARRIVAL_RESET_M = 200;
 const DEPARTURE_M = 100;
+/** The way to the start of a loop often follows its last stretch, and that is no arrival. */
+const LOOP_DEPARTURE_M = 300;
 const BACKWARD_THRESHOLD_M = 100;
 const GAP_APPROACH_M = 50;
 /** A shorter gap, as a pause in a recording leaves, needs no directions. */
@@ -64,8 +66,10 @@ export function createFollowerState(index: SegmentIndex, distanceAlongM = 0): Fo
 
 function isAwayFromEnd(index: SegmentIndex, position: RoutePosition): boolean {
   const distanceFromEndsM = Math.min(position.distanceAlongM, index.lengthM - position.distanceAlongM);
-  if (distanceFromEndsM >= Math.min(DEPARTURE_M, index.lengthM / 4)) return true;
-  return computeDistanceM(position, getRoutePosition(index, index.lengthM)) >= DEPARTURE_M;
+  if (distanceFromEndsM >= index.lengthM / 4) return true;
+  const end = getRoutePosition(index, index.lengthM);
+  const isLoop = computeDistanceM(getRoutePosition(index, 0), end) < DEPARTURE_M;
+  return computeDistanceM(position, end) >= DEPARTURE_M && (!isLoop || distanceFromEndsM >= LOOP_DEPARTURE_M);
 }
 
 function hasReachedEnd(index: SegmentIndex, previous: FollowerState, projection: RouteProjection): boolean {
@@ -90,7 +94,7 @@ function advanceProgress(
     hasJoined: true,
     canArrive: previous.canArrive || isAwayFromEnd(index, match.projection),
     hasArrived: hasReachedEnd(index, previous, match.projection),
-    isMovingBackward: match.backwardM >= BACKWARD_THRESHOLD_M,
+    isMovingBackward: Math.max(match.backwardM, match.lostProgressM) >= BACKWARD_THRESHOLD_M,
   };
 }
 
@@ -129,8 +133,8 @@ export function followRoute(
   offRouteM: number,
 ): { state: FollowerState; target: GuidanceTarget | null; alerts: RouteAlert[] } {
   const projections = projectOntoRoute(index, fix, previous.position.edgeIndex);
-  const isOutside = projections[0].offsetM > offRouteM;
-  const state = isOutside ? previous : advanceProgress(index, previous, fix, projections);
+  const offsetRatio = projections[0].offsetM / offRouteM;
+  const state = offsetRatio > 1 ? previous : advanceProgress(index, previous, fix, projections);
   if (state.hasArrived) {
     const alerts: RouteAlert[] = previous.hasArrived ? [] : [{ type: 'arrival' }];
     return { state: { ...state, offRoute: ON_ROUTE_STATE }, target: null, alerts };
@@ -139,7 +143,7 @@ export function followRoute(
   const target = findTarget(index, state, fix, projections[0]);
   const { state: offRoute, alertType } = applyOffRouteRule(previous.offRoute, {
     timeMs: fix.timeMs,
-    isOutside,
+    offsetRatio,
     canRepeat: isStraying(target, state.position, offRouteM),
   });
   return {
