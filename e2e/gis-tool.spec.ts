@@ -70,6 +70,14 @@ test('converts UTM offline and copies the DMS form', async ({ phone, panel }) =>
   await expect.poll(() => readClipboard(phone)).toBe(`0°00'00.00"N 3°00'00.00"E`);
 });
 
+test('offers the southern reading of a UTM reference in band S', async ({ phone }) => {
+  await openTool(phone, 'GIS tool');
+  await pastePoints(phone, { A: '18S 640000 4350000' });
+  await expect(getField(phone, 'Latitude A')).toHaveValue(/^39\./);
+  await tapButton(phone, 'Read S as south');
+  await expect(getField(phone, 'Latitude A')).toHaveValue(/^-50\./);
+});
+
 test('says that UTM does not apply to a polar position from the clipboard', async ({ phone, page }) => {
   await page.evaluate(() => navigator.clipboard.writeText('85°30′N\u00A020°15′E\n'));
   await openTool(phone, 'GIS tool');

@@ -2,8 +2,7 @@ import { CoordinateError } from './coordinate-error';
 import { extractLinkPosition } from './map-link';
 import { normalizeCoordinateText } from './normalize-coordinate-text';
 import { parseDegrees, type Axis } from './parse-degrees';
-import { parseGridReference } from './parse-grid-reference';
-import type { LatLon } from './types';
+import { parseGridReference, type GridReading } from './parse-grid-reference';
 
 /** Long enough for a map link. */
 export const MAX_COORDINATE_TEXT_LENGTH = 2000;
@@ -12,7 +11,7 @@ export const MAX_COORDINATE_TEXT_LENGTH = 2000;
  * Reads the text of the field for `axis`. The result has that axis alone for a single angle, and both axes for a pair,
  * a UTM or MGRS reference or a map link. Rejects with a `CoordinateError`.
  */
-export async function parseCoordinates(text: string, axis: Axis): Promise<Partial<LatLon>> {
+export async function parseCoordinates(text: string, axis: Axis): Promise<Partial<GridReading>> {
   if (text.length > MAX_COORDINATE_TEXT_LENGTH) {
     throw new CoordinateError(
       'tooLong',

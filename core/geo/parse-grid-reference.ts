@@ -19,6 +19,11 @@ const UTM_PATTERN = new RegExp(
 );
 const MGRS_PATTERN = new RegExp(String.raw`${ZONE_AND_BAND} ?[A-Z]{2} ?(\d{2,10})(?: (\d{2,5}))?$`);
 
+export interface GridReading extends LatLon {
+  /** The position if the `S` of a UTM reference, which was read as a band, meant the southern hemisphere. */
+  southernPosition?: LatLon;
+}
+
 function isInBand({ lat }: LatLon, band: string): boolean {
   const southLat = MIN_UTM_LAT + BANDS.indexOf(band) * BAND_HEIGHT_DEG;
   const northLat = band === 'X' ? MAX_UTM_LAT : southLat + BAND_HEIGHT_DEG;
@@ -31,15 +36,16 @@ function isInZone({ lat, lon }: LatLon, zone: number): boolean {
   return isUtmLatitude && offsetDeg * METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE) <= MAX_MERIDIAN_OFFSET_M;
 }
 
-async function readUtm([, zone, band = '', easting = '', northing = '']: RegExpExecArray): Promise<LatLon | null> {
+async function readUtm([, zone, band = '', easting = '', northing = '']: RegExpExecArray): Promise<GridReading | null> {
   const eastingM = Number(easting.replace(',', '.'));
   const northingM = Number(northing.replace(',', '.'));
   if (northingM > MAX_NORTHING_M) return null;
   const utm = { zone: Number(zone), eastingM, northingM };
   const position = await convertFromUtm({ ...utm, isSouthern: band < 'N' });
   // N and S name a hemisphere if the northing does not lie in the band of that letter.
-  if (isInBand(position, band) || band === 'N') return position;
-  return band === 'S' ? convertFromUtm({ ...utm, isSouthern: true }) : null;
+  if (band !== 'S') return isInBand(position, band) || band === 'N' ? position : null;
+  const southernPosition = await convertFromUtm({ ...utm, isSouthern: true });
+  return isInBand(position, band) ? { ...position, southernPosition } : southernPosition;
 }
 
 async function readMgrs([reference, , band = '', easting = '', northing]: RegExpExecArray): Promise<LatLon | null> {
@@ -49,7 +55,7 @@ async function readMgrs([reference, , band = '', easting = '', northing]: RegExp
 }
 
 /** Reads normalized `text` as UTM or MGRS. Resolves to null if it has the form of neither. */
-export async function parseGridReference(text: string): Promise<LatLon | null> {
+export async function parseGridReference(text: string): Promise<GridReading | null> {
   const utmMatch = UTM_PATTERN.exec(text);
   const match = utmMatch ?? MGRS_PATTERN.exec(text);
   if (!match) return null;

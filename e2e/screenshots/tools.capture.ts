@@ -62,6 +62,9 @@ test('GIS tool', async ({ phone, panel }) => {
   await pastePoints(phone, { A: '-43.59503, 170.14184' });
   await expect(getButton(phone, / UTM$/)).toBeVisible();
   await captureState(phone, 'gis-conversion', { isDense: true });
+  await pastePoints(phone, { A: '18S 640000 4350000' });
+  await expect(getButton(phone, 'Read S as south')).toBeVisible();
+  await captureState(phone, 'gis-band-s', { isDense: true });
   await pastePoints(phone, { A: '46.56, 8.34' });
   await tapButton(phone, 'Choose point A');
   await panel.advanceSeconds(1);

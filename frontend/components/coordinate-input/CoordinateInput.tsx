@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AXES } from '../../features/coordinates/coordinate-fields';
 import { FieldError } from '../FieldError';
 import { Column, Row } from '../Flex';
+import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 import { PositionPicker } from './PositionPicker';
 import { useCoordinateFields } from './useCoordinateFields';
@@ -34,6 +35,7 @@ export function CoordinateInput({ label, letter, position, onChange, isRequired 
     return isIncomplete && !isRequired ? null : t(`coordinates.errors.${errorCode}`);
   }
 
+  const { southernPosition } = fields;
   const errorMessages = new Set(AXES.flatMap((axis) => getErrorMessage(axis) ?? []));
   return (
     <Column role="group" aria-label={label} gap="xs">
@@ -65,6 +67,15 @@ export function CoordinateInput({ label, letter, position, onChange, isRequired 
       {[...errorMessages].map((message) => (
         <FieldError key={message} message={message} />
       ))}
+      {southernPosition && (
+        <Notice
+          icon="earth"
+          tone="premium"
+          title={t('coordinates.bandS.title')}
+          message={t('coordinates.bandS.message')}
+          actions={[{ label: t('coordinates.bandS.useSouth'), onPress: () => selectPosition(southernPosition) }]}
+        />
+      )}
     </Column>
   );
 }

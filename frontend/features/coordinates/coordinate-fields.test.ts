@@ -44,3 +44,12 @@ it.each([
 ])('classifies the edit from %j to %j as a keystroke: %s', (previousText, text, expected) => {
   expect(isKeystroke(previousText, text)).toBe(expected);
 });
+
+it('gives both readings of a UTM reference whose S can be a band or the hemisphere', async () => {
+  const { position, southernPosition } = await parseCoordinateFields({ lat: '18S 640000 4350000', lon: '' }, null);
+  expect([position.lat, southernPosition.lat]).toEqual([expect.closeTo(39.3, 1), expect.closeTo(-51, 1)]);
+});
+
+it.each(['56S 334000 6252000', '32T 461634 5149725'])('gives one reading of %s', async (text) => {
+  expect((await parseCoordinateFields({ lat: text, lon: '' }, null)).southernPosition).toBeUndefined();
+});

@@ -2,6 +2,7 @@ import { CoordinateError, type CoordinateErrorCode } from '@tarnway/core/geo/coo
 import { formatDegrees } from '@tarnway/core/geo/format-degrees';
 import { parseCoordinates } from '@tarnway/core/geo/parse-coordinates';
 import type { Axis } from '@tarnway/core/geo/parse-degrees';
+import type { GridReading } from '@tarnway/core/geo/parse-grid-reference';
 import type { LatLon } from '@tarnway/core/geo/types';
 
 export const AXES: readonly Axis[] = ['lat', 'lon'];
@@ -11,6 +12,8 @@ export interface CoordinateFields {
   texts: Record<Axis, string>;
   errorCodes: Partial<Record<Axis, CoordinateErrorCode>>;
   position: LatLon | null;
+  /** The other reading of a UTM reference whose `S` can mean the band or the hemisphere. */
+  southernPosition?: LatLon;
   /** The field whose text may still be incomplete. */
   typingAxis: Axis | null;
 }
@@ -31,7 +34,10 @@ export function isKeystroke(previousText: string, text: string): boolean {
   return longer.slice(index + 1) === shorter.slice(index);
 }
 
-async function parseField(text: string, axis: Axis): Promise<Partial<LatLon> & { errorCode?: CoordinateErrorCode }> {
+async function parseField(
+  text: string,
+  axis: Axis,
+): Promise<Partial<GridReading> & { errorCode?: CoordinateErrorCode }> {
   if (text.trim() === '') return {};
   try {
     return await parseCoordinates(text, axis);
@@ -53,9 +59,9 @@ export async function parseCoordinateFields(
   const [latField, lonField] = await Promise.all([parseField(texts.lat, 'lat'), parseField(texts.lon, 'lon')]);
   const wholePosition = toPosition(latField) ?? toPosition(lonField);
   if (wholePosition) {
-    return typingAxis
-      ? { texts, errorCodes: {}, position: wholePosition, typingAxis }
-      : createCoordinateFields(wholePosition);
+    const { southernPosition } = toPosition(latField) ? latField : lonField;
+    const fields = { ...createCoordinateFields(wholePosition), southernPosition };
+    return typingAxis ? { ...fields, texts, typingAxis } : fields;
   }
   const errorCodes = { lat: latField.errorCode, lon: lonField.errorCode };
   return { texts, errorCodes, position: toPosition({ lat: latField.lat, lon: lonField.lon }), typingAxis };

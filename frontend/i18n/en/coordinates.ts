@@ -15,6 +15,11 @@ export const coordinates = {
     unrecognized: 'Can’t read this. Try 46.5, 46°30′N or 32T 461634 5149725.',
     wrongHemisphere: 'Use N or S for latitude, and E or W for longitude.',
   },
+  bandS: {
+    title: 'Read as north of the equator',
+    message: 'In UTM, S is the band from 32° to 40° north. Some apps write S for south.',
+    useSouth: 'Read S as south',
+  },
   formats: {
     decimal: 'Decimal degrees',
     dms: 'Degrees, minutes, seconds',
