@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../geo/sphere';
 import type { LatLon } from '../geo/types';
 import type { WaypointFields } from '../route/types';
 import { normalizeName, normalizeNote } from '../text/normalize-text';
@@ -8,6 +9,8 @@ import { parseDecimal } from './parse-value';
 import type { FileContent, FileLine, FilePoint } from './types';
 
 const MAX_QUOTED_LENGTH = 20;
+/** No land lies within this distance of 0°, 0°. */
+const ORIGIN_SEA_RADIUS_M = 500_000;
 
 export interface WaypointText {
   name: string;
@@ -42,6 +45,19 @@ function createLine(kind: FileLine['kind']): FileLine {
 function clearPlaceholderElevation(points: FilePoint[]): void {
   if (points.some((point) => point.ele)) return;
   for (const point of points) point.ele = null;
+}
+
+function isOrigin({ lat, lon }: LatLon): boolean {
+  return lat === 0 && lon === 0;
+}
+
+/** Some devices write 0°, 0° while they have no fix. */
+function removePlaceholderPositions(points: FilePoint[]): FilePoint[] {
+  const origin = points.find(isOrigin);
+  if (!origin) return points;
+  const otherPoints = points.filter((point) => !isOrigin(point));
+  const isDistant = otherPoints.every((point) => computeDistanceM(origin, point) > ORIGIN_SEA_RADIUS_M);
+  return isDistant && otherPoints.length > 1 ? otherPoints : points;
 }
 
 export type ContentBuilder = ReturnType<typeof createContentBuilder>;
@@ -106,6 +122,7 @@ export function createContentBuilder() {
     buildContent(documentName = ''): FileContent {
       for (const builtLine of lines) {
         builtLine.name = normalizeName(builtLine.name);
+        builtLine.points = removePlaceholderPositions(builtLine.points);
         clearPlaceholderElevation(builtLine.points);
       }
       return { name: normalizeName(documentName), lines, waypoints };

@@ -135,3 +135,24 @@ describe('GPX reader', () => {
     expect(file.waypoints[0].name).toBe('&big;');
   });
 });
+
+it('keeps the time of a point whose extension is also named time', async () => {
+  const point = await readPoint('<time>2024-05-01T10:00:00Z</time><extensions><x:time>12</x:time></extensions>');
+  expect(point.timeMs).toBe(Date.UTC(2024, 4, 1, 10));
+});
+
+describe('a point at 0°, 0°', () => {
+  async function readLatitudes(latitudes) {
+    const points = latitudes.map((lat) => `<trkpt lat="${lat}" lon="0"/>`).join('');
+    const file = await readText(`<gpx><trk><trkseg>${points}</trkseg></trk></gpx>`);
+    return file.lines[0].points.map(({ lat }) => lat);
+  }
+
+  it('is dropped from a track on land', async () => {
+    expect(await readLatitudes([51.4, 0, 51.5])).toEqual([51.4, 51.5]);
+  });
+
+  it('is kept in a track that passes there', async () => {
+    expect(await readLatitudes([-1, 0, 1])).toEqual([-1, 0, 1]);
+  });
+});

@@ -11,8 +11,8 @@ function readPosition(attributes: XmlAttributes): LatLon {
 
 /** Sensor elements match by local name, because each vendor has its own namespace for them. */
 function setPointField(point: FilePoint, name: string, text: string): void {
-  if (name === 'ele') point.ele = parseElevation(text);
-  else if (name === 'time') point.timeMs = parseTimeMs(text);
+  if (name === 'ele') point.ele ??= parseElevation(text);
+  else if (name === 'time') point.timeMs ??= parseTimeMs(text);
   else if (name === 'hr' || name === 'heartrate') point.hr = parseHeartRate(text);
   else if (name === 'cad' || name === 'cadence') point.cadence = parseSensorValue(text);
   else if (name === 'power' || name === 'powerinwatts') point.powerW = parseSensorValue(text);
