@@ -9,7 +9,7 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(
 });
 
 const databaseSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres://USER:PASSWORD@HOST:PORT/DATABASE'),
+  DATABASE_URL: z.string('expected postgres://USER:PASSWORD@HOST:PORT/DATABASE').regex(/^postgres(ql)?:\/\//),
 });
 
 const serverSchema = databaseSchema
@@ -43,8 +43,9 @@ type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.infer<Schema> {
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
-  if (!result.success) throw new Error(`invalid environment variables:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
+  throw new Error(`invalid environment variables: ${problems.join(', ')}`);
 }
 
 export function readDatabaseUrl(environment: Environment): string {

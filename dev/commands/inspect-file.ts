@@ -1,14 +1,14 @@
 /** Usage: inspect-file FILE. Prints what the app reads from a route file, or its refusal with exit code 1. */
 import { readFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { runCommand } from '@tarnway/backend/scripts/run-command';
 import { computeLineLengthM } from '@tarnway/core/formats/file-line';
-import { UserError } from '@tarnway/frontend/features/errors/user-error';
-import { readPickedFile, throwUnreadableFileError } from '@tarnway/frontend/features/file-import/read-picked-file';
+import { readPickedFile } from '@tarnway/frontend/features/file-import/read-picked-file';
 import '@tarnway/frontend/i18n/setup';
 import { createMemoryFile } from '../stand-ins/fake-file-picker';
 
-async function inspectFile(filePath: string | undefined) {
-  if (!filePath) throw new UserError('usage: inspect-file FILE');
-  const bytes = await readFile(filePath).catch(throwUnreadableFileError);
+async function inspectFile(filePath: string) {
+  const bytes = await readFile(filePath);
   const { lines, waypoints } = await readPickedFile(createMemoryFile(filePath, bytes));
   return {
     lines: lines.map(({ name, points }) => ({
@@ -20,10 +20,8 @@ async function inspectFile(filePath: string | undefined) {
   };
 }
 
-try {
-  console.log(JSON.stringify(await inspectFile(process.argv[2])));
-} catch (error) {
-  if (!(error instanceof UserError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await runCommand(async () => {
+  const [filePath, ...extraArguments] = parseArgs({ allowPositionals: true }).positionals;
+  if (!filePath || extraArguments.length > 0) throw new Error('usage: inspect-file FILE');
+  console.log(JSON.stringify(await inspectFile(filePath)));
+});

@@ -1,6 +1,7 @@
 /** Usage: replay-fixes FILE [--route FILE]. Records a track file or a CSV of fixes with the app, and prints the result. */
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { runCommand } from '@tarnway/backend/scripts/run-command';
 import { readFixFile } from '../gps/read-fix-file';
 import { replaySegments } from '../gps/replay-segments';
 import { importFile } from '../testing/import-file';
@@ -13,8 +14,7 @@ function listGuidanceAlerts({ standIns }: TestApp) {
     .map(({ type, timeMs }) => ({ type, time: new Date(timeMs).toISOString() }));
 }
 
-async function replayFile(filePath: string | undefined, routePath: string | undefined) {
-  if (!filePath) throw new Error('usage: replay-fixes FILE [--route FILE]');
+async function replayFile(filePath: string, routePath: string | undefined) {
   const segments = await readFixFile(filePath, await readFile(filePath));
   const app = await startTestApp();
   const { guidance } = app.runtime;
@@ -36,10 +36,9 @@ function roundNumber(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(1)) : value;
 }
 
-try {
+await runCommand(async () => {
   const { positionals, values } = parseArgs({ allowPositionals: true, options: { route: { type: 'string' } } });
-  console.log(JSON.stringify(await replayFile(positionals[0], values.route), roundNumber));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+  const [filePath, ...extraArguments] = positionals;
+  if (!filePath || extraArguments.length > 0) throw new Error('usage: replay-fixes FILE [--route FILE]');
+  console.log(JSON.stringify(await replayFile(filePath, values.route), roundNumber));
+});

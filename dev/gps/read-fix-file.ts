@@ -1,3 +1,4 @@
+import { parseTimeMs } from '@tarnway/core/formats/parse-value';
 import type { Fix } from '@tarnway/core/track/types';
 import { readPickedFile } from '@tarnway/frontend/features/file-import/read-picked-file';
 import '@tarnway/frontend/i18n/setup';
@@ -20,10 +21,7 @@ const optionalNumberSchema = z.union([
 ]);
 
 const rowSchema = z.object({
-  time: z
-    .string()
-    .trim()
-    .pipe(z.iso.datetime({ offset: true })),
+  time: z.string().transform(parseTimeMs).pipe(z.number('expected an ISO 8601 date and time')),
   lat: numberSchema.pipe(z.number().min(-90).max(90)),
   lon: numberSchema.pipe(z.number().min(-180).max(180)),
   ele: optionalNumberSchema,
@@ -32,11 +30,18 @@ const rowSchema = z.object({
 });
 
 function parseCsvFixes(text: string): Fix[] {
-  return csvParse(text.trim()).map((row, rowIndex) => {
+  const rows = csvParse(text.trim());
+  if (!rows.columns.includes('time')) {
+    throw new Error(`CSV line 1 must be the header ${Object.keys(rowSchema.shape).join()}`);
+  }
+  return rows.map((row, rowIndex) => {
     const { data, error } = rowSchema.safeParse(row);
-    if (error) throw new Error(`CSV line ${rowIndex + 2} is invalid:\n${z.prettifyError(error)}`);
+    if (error) {
+      const problems = error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
+      throw new Error(`CSV line ${rowIndex + 2} has an invalid ${problems.join(', ')}`);
+    }
     const { time, accuracyM, ...values } = data;
-    return { ...values, timeMs: Date.parse(time), accuracyM: accuracyM ?? ASSUMED_ACCURACY_M, courseDeg: null };
+    return { ...values, timeMs: time, accuracyM: accuracyM ?? ASSUMED_ACCURACY_M, courseDeg: null };
   });
 }
 
