@@ -11,7 +11,7 @@ export const routeSearch = {
   noRoutes: {
     title: 'No routes found',
     message: 'Nothing is listed within {{radius}}. Try another place or activity.',
-    showAll: 'Show all activities',
+    showAll: 'Show all routes',
   },
   resultCount: {
     all_one: '1 route nearby',
@@ -23,8 +23,8 @@ export const routeSearch = {
     bike_one: '1 ride nearby',
     bike_other: '{{count}} rides nearby',
   },
-  passesAt: 'Passes\n{{distance}} away',
-  passesHere: 'Passes\nright here',
+  passesAt: '{{distance}} away',
+  passesHere: 'Passes here',
   saveLabel: 'Save {{name}}',
   saved: 'Saved',
   openLabel: 'Saved. Open {{name}}',

@@ -45,7 +45,7 @@ export function RecordingStrip({ hasStopButton }: { hasStopButton: boolean }) {
           <StatusPill variant="tinted" />
           {!(isNarrow && isStopVisible) && <SensorsPill />}
         </Row>
-        <Row gap="md">
+        <Row gap="lg">
           <StripValue id="duration" />
           <StripValue id="distance" />
         </Row>

@@ -121,5 +121,5 @@ export function RoutesScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });
