@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { ActivityType } from '@tarnway/core/track/types';
 import { z } from 'zod';
 import type { ActivityUpload, ActivityUploader } from '../../services/activity-uploader';
@@ -40,7 +41,7 @@ function waitForNextPoll(clock: Clock, signal: AbortSignal): Promise<void> {
   const startMs = clock.getNowMs();
   return new Promise((resolve, reject) => {
     const unsubscribe = clock.subscribeToTicks(() => {
-      if (!signal.aborted && Math.abs(clock.getNowMs() - startMs) < POLL_INTERVAL_MS) return;
+      if (!signal.aborted && !hasDurationElapsed(POLL_INTERVAL_MS, startMs, clock.getNowMs())) return;
       unsubscribe();
       if (signal.aborted) reject(new HttpError('aborted'));
       else resolve();

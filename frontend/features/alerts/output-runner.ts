@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { FeatureContext } from '../feature-context';
 
 const OUTPUT_TIMEOUT_MS = 5000;
@@ -12,7 +13,7 @@ export function createOutputRunner({ services: { clock }, scheduler }: FeatureCo
 
   scheduler.addTask(function abandonOverdueOutputs(nowMs) {
     for (const { startedAtMs, finishCall } of runningCalls) {
-      if (Math.abs(nowMs - startedAtMs) >= OUTPUT_TIMEOUT_MS) finishCall();
+      if (hasDurationElapsed(OUTPUT_TIMEOUT_MS, startedAtMs, nowMs)) finishCall();
     }
   });
 

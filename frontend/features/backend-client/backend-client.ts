@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { z } from 'zod';
 import { HttpError, type HttpRequest } from '../../services/http-client';
 import type { FeatureContext } from '../feature-context';
@@ -34,7 +35,7 @@ export function createBackendClient({ services, scheduler }: FeatureContext, tim
   // The timer of `httpClient` is frozen while the screen is off.
   scheduler.addTask(function abortOverdueRequests(nowMs) {
     for (const [abortController, startTimeMs] of startTimesMs) {
-      if (Math.abs(nowMs - startTimeMs) >= timeoutMs) abortController.abort();
+      if (hasDurationElapsed(timeoutMs, startTimeMs, nowMs)) abortController.abort();
     }
   });
 

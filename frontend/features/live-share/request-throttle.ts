@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { FeatureContext } from '../feature-context';
 import { SEND_INTERVAL_MS } from './live-share-state';
 
@@ -11,7 +12,7 @@ export function createRequestThrottle({ deviceStore }: FeatureContext) {
 
   /** Returns whether an attempt is due, and if so counts it. A clock that moves back causes no long wait. */
   function acquireAttempt(nowMs: number): boolean {
-    if (!deviceStore.getState().isOnline || Math.abs(nowMs - lastAttemptAtMs) < SEND_INTERVAL_MS) return false;
+    if (!deviceStore.getState().isOnline || !hasDurationElapsed(SEND_INTERVAL_MS, lastAttemptAtMs, nowMs)) return false;
     lastAttemptAtMs = nowMs;
     return true;
   }

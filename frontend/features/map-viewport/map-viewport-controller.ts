@@ -1,5 +1,6 @@
 import type { BoundingBox, LatLon } from '@tarnway/core/geo/types';
 import type { MapCamera } from '@tarnway/core/map/camera';
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import { createStore } from 'zustand/vanilla';
 import { createStoredValue } from '../../database/stored-value';
 import { ignoreDiskFull } from '../errors/ignore-disk-full';
@@ -36,7 +37,7 @@ export async function createMapViewportController({ database, scheduler, deviceS
   /** The camera moves with each fix, so writes are throttled until the app leaves the foreground. */
   async function saveCamera(nowMs: number): Promise<void> {
     const { camera } = store.getState();
-    const isThrottled = deviceStore.getState().isForeground && Math.abs(nowMs - savedAtMs) < SAVE_INTERVAL_MS;
+    const isThrottled = deviceStore.getState().isForeground && !hasDurationElapsed(SAVE_INTERVAL_MS, savedAtMs, nowMs);
     if (camera === savedCamera || isThrottled) return;
     savedCamera = camera;
     savedAtMs = nowMs;

@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { FeatureContext } from '../feature-context';
 import { requestTile, type TileRequestFailure, type TileResponse } from '../map-sources/request-tile';
 
@@ -19,8 +20,7 @@ export function createTileFetcherFactory({ services: { clock, httpClient }, sche
   const delays = new Set<{ startMs: number; durationMs: number; finish(): void }>();
 
   scheduler.addTask(function finishRetryDelays(nowMs) {
-    // The absolute value also ends a delay if the clock is set back.
-    for (const delay of delays) if (Math.abs(nowMs - delay.startMs) >= delay.durationMs) delay.finish();
+    for (const delay of delays) if (hasDurationElapsed(delay.durationMs, delay.startMs, nowMs)) delay.finish();
   });
 
   /** Resolves early if `signal` aborts. */

@@ -1,6 +1,7 @@
 import { decodeBatteryLevel } from '@tarnway/core/gatt/decoders';
 import { createPacketReader, type SensorReading } from '@tarnway/core/gatt/packet-reader';
 import { BATTERY_ADDRESS, MEASUREMENT_ADDRESSES, type Sensor } from '@tarnway/core/gatt/profiles';
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { BluetoothConnection } from '../../services/bluetooth-client';
 import type { FeatureContext } from '../feature-context';
 
@@ -30,11 +31,6 @@ export function createSensorConnection(
   let connection: BluetoothConnection | null = null;
   let lastAttemptMs = -Infinity;
   let lastBatteryReadMs = -Infinity;
-
-  /** The absolute value keeps the interval working after the clock is set back. */
-  function hasElapsed(intervalMs: number, sinceMs: number): boolean {
-    return Math.abs(clock.getNowMs() - sinceMs) >= intervalMs;
-  }
 
   function handleDisconnect(): void {
     connection = null;
@@ -76,8 +72,10 @@ export function createSensorConnection(
   /** Takes the next step that is due. Idempotent. */
   function updateConnection(): void {
     if (!isRequired) void connection?.closeConnection();
-    else if (connection && hasElapsed(BATTERY_INTERVAL_MS, lastBatteryReadMs)) void readBatteryLevel(connection);
-    else if (!connection && !isAttemptPending && hasElapsed(RETRY_INTERVAL_MS, lastAttemptMs)) void attemptConnection();
+    else if (connection && hasDurationElapsed(BATTERY_INTERVAL_MS, lastBatteryReadMs, clock.getNowMs()))
+      void readBatteryLevel(connection);
+    else if (!connection && !isAttemptPending && hasDurationElapsed(RETRY_INTERVAL_MS, lastAttemptMs, clock.getNowMs()))
+      void attemptConnection();
   }
 
   function setRequired(isNowRequired: boolean): void {

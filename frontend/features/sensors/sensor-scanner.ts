@@ -1,4 +1,5 @@
 import { findSensorType, MEASUREMENT_ADDRESSES, type Sensor } from '@tarnway/core/gatt/profiles';
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import { t } from 'i18next';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -39,7 +40,7 @@ export function createSensorScanner({ services: { bluetoothClient, clock }, devi
 
   async function synchronizeNativeScan(): Promise<void> {
     if (store.getState().phase !== 'idle') store.setState({ bluetoothState: await bluetoothClient.getState() });
-    const hasTimedOut = scanStartMs !== null && Math.abs(clock.getNowMs() - scanStartMs) >= SCAN_DURATION_MS;
+    const hasTimedOut = scanStartMs !== null && hasDurationElapsed(SCAN_DURATION_MS, scanStartMs, clock.getNowMs());
     if (hasTimedOut && store.getState().phase === 'scanning') store.setState({ phase: 'finished' });
 
     const { phase, bluetoothState } = store.getState();
