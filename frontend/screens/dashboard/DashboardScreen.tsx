@@ -1,10 +1,10 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Grid } from '../../components/Grid';
+import { KeepAwake } from '../../components/KeepAwake';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -12,11 +12,6 @@ import type { RootScreenProps } from '../../navigation/types';
 import { LocationOffNotice } from '../tools/LocationOffNotice';
 import { DashboardTile, LeadingTile } from './DashboardTile';
 import { useDashboardTiles } from './useDashboardTiles';
-
-function KeepAwake() {
-  useKeepAwake('dashboard', { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function DashboardScreen({ navigation }: RootScreenProps<'Dashboard'>) {
   const { t } = useTranslation();
@@ -38,7 +33,7 @@ export function DashboardScreen({ navigation }: RootScreenProps<'Dashboard'>) {
   );
   return (
     <Screen title={t('dashboard.title')} footer={editButton}>
-      {isKeepScreenOnEnabled && isFocused && <KeepAwake />}
+      {isKeepScreenOnEnabled && isFocused && <KeepAwake tag="dashboard" />}
       {leadingId ? (
         <>
           <LocationOffNotice />

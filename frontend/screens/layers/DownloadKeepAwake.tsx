@@ -1,11 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { KeepAwake } from '../../components/KeepAwake';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
-
-function WakeLock() {
-  useKeepAwake('pack-download', { suppressDeactivateWarnings: true });
-  return null;
-}
 
 /** Keeps the screen on during a download or an import, because the system suspends both after it locks. */
 export function DownloadKeepAwake() {
@@ -14,5 +9,5 @@ export function DownloadKeepAwake() {
     packs.some((pack) => pack.state === 'downloading'),
   );
   const isImporting = useStoreValue(offlinePacks.mbtilesImport.store, ({ progress }) => progress !== null);
-  return isDownloading || isImporting ? <WakeLock /> : null;
+  return isDownloading || isImporting ? <KeepAwake tag="pack-download" /> : null;
 }
