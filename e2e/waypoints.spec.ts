@@ -2,10 +2,7 @@ import { expect, test } from './support/fixtures';
 import { getMap, longPressMap } from './support/map';
 import { getButton, getVisibleText, openTab, tapButton } from './support/phone';
 import { importRoute } from './support/routes';
-
-function getField(phone, name) {
-  return phone.getByRole('textbox', { name, exact: true });
-}
+import { getField } from './support/tools';
 
 test('a long press drops a waypoint, whose marker opens it for deletion', async ({ phone }) => {
   await longPressMap(phone, { x: -60, y: 60 });

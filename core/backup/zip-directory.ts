@@ -2,6 +2,7 @@
  * Reads the central directory of a zip file by random access. fflate either needs the whole file in memory, or finds
  * the end of a streamed entry by scanning for a signature that compressed data can contain. It also checks no CRC.
  */
+import type { ByteSource } from '../formats/types';
 import { BackupError } from './backup-error';
 import { MAX_DIRECTORY_BYTE_COUNT } from './limits';
 
@@ -21,12 +22,6 @@ const DIRECTORY_HEADER = {
 };
 const MAX_COMMENT_BYTE_COUNT = 65_535;
 const METHOD_STORED = 0;
-
-/** Random access to a file. A read past its end gives fewer bytes. */
-export interface ByteSource {
-  byteCount: number;
-  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
-}
 
 export interface ZipEntry {
   isCompressed: boolean;

@@ -1,9 +1,9 @@
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
-import type { ProgressCallback } from '../formats/types';
+import type { ByteSource, ProgressCallback } from '../formats/types';
 import { BackupError } from './backup-error';
 import { COMPRESSION_ALLOWANCE_BYTE_COUNT, MAX_COMPRESSION_RATIO, MAX_ENTRY_BYTE_COUNT } from './limits';
-import type { ByteSource, ZipEntry } from './zip-directory';
+import type { ZipEntry } from './zip-directory';
 
 /** Deflate expands at most 1,032 times, so one chunk yields under 17 MB. */
 const CHUNK_BYTE_COUNT = 16_384;

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { normalizeSignedDeg, RADIANS_PER_DEGREE } from './angle';
 import { METERS_PER_DEGREE } from './sphere';
-import type { Coordinate } from './types';
+import type { Coordinate, LineSegments } from './types';
 
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH_FACTOR = 1.6;
@@ -20,15 +20,12 @@ export function simplifyLine(line: readonly Coordinate[], toleranceM: number): C
   return (simplify(points, toleranceM) as typeof points).map((point) => point.coordinate);
 }
 
-function countCoordinates(segments: readonly (readonly Coordinate[])[]): number {
+function countCoordinates(segments: LineSegments): number {
   return segments.reduce((count, segment) => count + segment.length, 0);
 }
 
 /** Simplifies until at most `maxCoordinateCount` coordinates remain, or 2 per segment if that is more. */
-export function simplifySegments(
-  segments: readonly (readonly Coordinate[])[],
-  maxCoordinateCount: number,
-): Coordinate[][] {
+export function simplifySegments(segments: LineSegments, maxCoordinateCount: number): Coordinate[][] {
   const limit = Math.max(maxCoordinateCount, 2 * segments.length);
   let simplified = segments.map((segment) => [...segment]);
   let toleranceM = INITIAL_TOLERANCE_M;

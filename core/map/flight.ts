@@ -1,7 +1,7 @@
-import { normalizeSignedDeg } from '../geo/angle';
+import { interpolatePosition } from '../geo/interpolate-position';
 import { computeBearingDeg } from '../geo/sphere';
-import type { Coordinate, LatLon } from '../geo/types';
-import { clampNumber, interpolateLinear } from '../math/number';
+import type { LatLon, LineSegments } from '../geo/types';
+import { clampNumber } from '../math/number';
 import { computeRouteLengthM } from '../route/measure-route';
 import { buildRouteLine } from '../route/route-line';
 import { sampleSegmentsEvenly } from './line-samples';
@@ -23,15 +23,8 @@ export interface FlightPose {
   bearingDeg: number;
 }
 
-function interpolatePosition(start: LatLon, end: LatLon, ratio: number): LatLon {
-  return {
-    lat: interpolateLinear(start.lat, end.lat, ratio),
-    lon: normalizeSignedDeg(start.lon + normalizeSignedDeg(end.lon - start.lon) * ratio),
-  };
-}
-
 /** Plans a camera flight along a line at a constant speed. Returns null if the line has no length. */
-export function planFlight(segments: readonly (readonly Coordinate[])[]) {
+export function planFlight(segments: LineSegments) {
   const lengthM = computeRouteLengthM(buildRouteLine(segments));
   const durationS = clampNumber(lengthM / SPEED_MPS, MIN_DURATION_S, MAX_DURATION_S);
   const positions = sampleSegmentsEvenly(segments, Math.ceil(durationS * SAMPLES_PER_SECOND)).map(

@@ -1,6 +1,6 @@
 import { toLatLon } from '../geo/coordinate';
 import { computeBearingDeg, computeDestination, computeDistanceM } from '../geo/sphere';
-import type { Coordinate, LatLon } from '../geo/types';
+import type { Coordinate, LatLon, LineSegments } from '../geo/types';
 import { computeRouteLengthM } from '../route/measure-route';
 import { buildRouteLine } from '../route/route-line';
 
@@ -19,7 +19,7 @@ function listEdges(segment: readonly Coordinate[]) {
 }
 
 /** Divides the segments into `sampleCount` parts of equal length, and returns the middle of each. Gaps have no length. */
-export function sampleSegmentsEvenly(segments: readonly (readonly Coordinate[])[], sampleCount: number): LineSample[] {
+export function sampleSegmentsEvenly(segments: LineSegments, sampleCount: number): LineSample[] {
   const spacingM = computeRouteLengthM(buildRouteLine(segments)) / sampleCount;
   const samples: LineSample[] = [];
   let offsetM = spacingM / 2;

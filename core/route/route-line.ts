@@ -1,4 +1,4 @@
-import type { Coordinate } from '../geo/types';
+import type { Coordinate, LineSegments } from '../geo/types';
 import type { RouteLine } from './types';
 
 export function splitIntoSegments({ geometry, segmentStartIndexes }: RouteLine): Coordinate[][] {
@@ -6,7 +6,7 @@ export function splitIntoSegments({ geometry, segmentStartIndexes }: RouteLine):
 }
 
 /** The inverse of `splitIntoSegments`. Empty segments are dropped. */
-export function buildRouteLine(segments: readonly (readonly Coordinate[])[]): RouteLine {
+export function buildRouteLine(segments: LineSegments): RouteLine {
   const line: RouteLine = { geometry: [], segmentStartIndexes: [] };
   for (const segment of segments) {
     if (segment.length > 0) line.segmentStartIndexes.push(line.geometry.length);

@@ -1,5 +1,5 @@
 import { toCoordinate } from '../geo/coordinate';
-import type { Coordinate, LatLon } from '../geo/types';
+import type { Coordinate, LatLon, LineSegments } from '../geo/types';
 import { sampleLine, type LineSample } from './line-samples';
 
 /** Below this zoom, a map does not show the paths that a route follows. */
@@ -17,10 +17,7 @@ function sliceLine(line: readonly Coordinate[], first: LineSample, last: LineSam
   return [toCoordinate(first)].concat(line.slice(first.nextIndex, last.nextIndex), [toCoordinate(last)]);
 }
 
-export function computeRouteCoverage(
-  segments: readonly (readonly Coordinate[])[],
-  isCovered: (position: LatLon) => boolean,
-): RouteCoverage {
+export function computeRouteCoverage(segments: LineSegments, isCovered: (position: LatLon) => boolean): RouteCoverage {
   const uncoveredLines: Coordinate[][] = [];
   let sampleCount = 0;
   let coveredCount = 0;

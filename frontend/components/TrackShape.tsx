@@ -2,7 +2,7 @@ import { normalizeBearingDeg, normalizeSignedDeg } from '@tarnway/core/geo/angle
 import { computeBoundingBox } from '@tarnway/core/geo/bounding-box';
 import { toLatLon } from '@tarnway/core/geo/coordinate';
 import { projectMercator } from '@tarnway/core/geo/mercator';
-import type { BoundingBox, Coordinate, LatLon } from '@tarnway/core/geo/types';
+import type { BoundingBox, LatLon, LineSegments } from '@tarnway/core/geo/types';
 import { line } from 'd3-shape';
 import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -12,7 +12,7 @@ const PADDING_RATIO = 0.14;
 
 interface TrackShapeProps {
   /** Simplified lines: every coordinate is drawn. */
-  segments: readonly (readonly Coordinate[])[];
+  segments: LineSegments;
   width: number;
   height: number;
   color: string;

@@ -1,6 +1,6 @@
 import { computeBoundingBox } from '@tarnway/core/geo/bounding-box';
 import { toLatLon } from '@tarnway/core/geo/coordinate';
-import type { Coordinate } from '@tarnway/core/geo/types';
+import type { LineSegments } from '@tarnway/core/geo/types';
 import {
   computeCameraBounds,
   fitCamera,
@@ -25,10 +25,8 @@ import { MapGrid } from './MapGrid';
 
 const LINE_WIDTH = 3;
 
-type Segments = readonly (readonly Coordinate[])[];
-
 /** Either a fixed camera, or simplified line segments that are framed and drawn. */
-type Subject = { camera: MapCamera; segments?: undefined } | { segments: Segments; camera?: undefined };
+type Subject = { camera: MapCamera; segments?: undefined } | { segments: LineSegments; camera?: undefined };
 
 type PictureProps = Subject & {
   /** The default is the route color. */
@@ -56,7 +54,7 @@ function LineDrawing({
   camera,
   size,
 }: {
-  segments: Segments;
+  segments: LineSegments;
   color: string;
   camera: MapCamera;
   size: MapSize;

@@ -1,19 +1,18 @@
 import { toLatLon } from '@tarnway/core/geo/coordinate';
-import type { Coordinate } from '@tarnway/core/geo/types';
+import type { LineSegments } from '@tarnway/core/geo/types';
 import { sampleSegmentsEvenly } from '@tarnway/core/map/line-samples';
 import type { MapLine, MapMarker, MapOverlay } from '../../services/map-view';
 import { createArrowMarker, createStartMarker } from './markers';
 
-type Segments = readonly (readonly Coordinate[])[];
 type LineStyle = Pick<MapLine, 'color' | 'width' | 'style'>;
 
 /** One line per segment, so that gaps stay undrawn. Simplify long segments first, and memoize the result. */
-export function createSegmentLines(id: string, segments: Segments, lineStyle: LineStyle): MapLine[] {
+export function createSegmentLines(id: string, segments: LineSegments, lineStyle: LineStyle): MapLine[] {
   return segments.map((coordinates, index) => ({ ...lineStyle, id: `${id}:${index}`, coordinates }));
 }
 
 /** Evenly spaced arrowheads that show the direction of travel. */
-export function createDirectionArrows(id: string, segments: Segments, color: string, arrowCount = 8): MapMarker[] {
+export function createDirectionArrows(id: string, segments: LineSegments, color: string, arrowCount = 8): MapMarker[] {
   return sampleSegmentsEvenly(segments, arrowCount).map((sample, index) =>
     createArrowMarker({ ...sample, id: `${id}:arrow:${index}`, color }),
   );
@@ -22,7 +21,7 @@ export function createDirectionArrows(id: string, segments: Segments, color: str
 /** The lines of a track or route, with its start dot. */
 export function createLineOverlay(
   id: string,
-  segments: Segments,
+  segments: LineSegments,
   lineStyle: LineStyle,
 ): Required<Pick<MapOverlay, 'lines' | 'markers'>> {
   const start = segments[0]?.[0];

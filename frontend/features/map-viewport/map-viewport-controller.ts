@@ -26,8 +26,6 @@ const INITIAL_STATE: MapViewportState = {
   framedBounds: null,
 };
 
-export type MapViewportController = Awaited<ReturnType<typeof createMapViewportController>>;
-
 export async function createMapViewportController({ database, scheduler, deviceStore }: FeatureContext) {
   const storedCamera = createStoredValue<MapCamera>(database, 'mapCamera');
   let savedCamera = (await storedCamera.readValue()) ?? INITIAL_STATE.camera;

@@ -1,6 +1,7 @@
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { generateTrackPoints } from '../../../dev/testing/generate-track';
+import { countRows } from '../../../dev/testing/stored-activities';
 import { startTestApp } from '../../../dev/testing/test-app';
 
 const ROUTE = {
@@ -20,13 +21,6 @@ const WAYPOINT = { name: 'Spring', kind: 'water', note: '', lat: 46.01, lon: 8 }
 let app;
 let routes;
 let routeId;
-
-async function countRows(tableName) {
-  const rows = await app.runtime.database.runQuery((connection) =>
-    connection.executeSql(`SELECT count(*) FROM ${tableName}`),
-  );
-  return rows[0][0];
-}
 
 beforeEach(async () => {
   app = await startTestApp();
@@ -113,7 +107,8 @@ describe('routes controller', () => {
   ])('purges a deleted route %s', async (_description, endUndoPeriod) => {
     await routes.deleteRoute(routeId);
     await endUndoPeriod();
-    expect(await Promise.all(['routes', 'route_chunks', 'waypoints'].map(countRows))).toEqual([0, 0, 0]);
+    const tableNames = ['routes', 'route_chunks', 'waypoints'];
+    expect(await Promise.all(tableNames.map((tableName) => countRows(app.runtime, tableName)))).toEqual([0, 0, 0]);
   });
 
   it('does not stage a route whose id exists', async () => {

@@ -17,8 +17,6 @@ interface SubscriptionState {
   hasLapseNotice: boolean;
 }
 
-export type SubscriptionController = Awaited<ReturnType<typeof createSubscriptionController>>;
-
 /** Keeps the setting `subscriptionActive` equal to the last entitlement that the store confirmed. */
 export async function createSubscriptionController({ services, database, settings, toasts }: FeatureContext) {
   const { billing } = services;

@@ -16,7 +16,7 @@ const MIN_HOME_ZOOM = 11;
 /** Without a route or an activity, the scene is the area of the home map. */
 export type TerrainSubject = { routeId: string } | { activityId: string } | undefined;
 
-export interface TerrainLine {
+interface TerrainLine {
   kind: 'route' | 'track';
   name: string;
   segments: Coordinate[][];

@@ -1,8 +1,8 @@
 import { BackupError } from '@tarnway/core/backup/backup-error';
 import { parseJsonLines } from '@tarnway/core/backup/json-lines';
-import { findZipEntry, type ByteSource } from '@tarnway/core/backup/zip-directory';
+import { findZipEntry } from '@tarnway/core/backup/zip-directory';
 import { readZipEntry } from '@tarnway/core/backup/zip-reader';
-import type { ProgressCallback } from '@tarnway/core/formats/types';
+import type { ByteSource, ProgressCallback } from '@tarnway/core/formats/types';
 import {
   BACKUP_VERSION,
   contentLineSchema,

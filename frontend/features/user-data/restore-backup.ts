@@ -1,7 +1,6 @@
 import { BackupError } from '@tarnway/core/backup/backup-error';
 import { MAX_ENTRY_COUNT, MAX_ROUTE_COORDINATE_COUNT, MAX_TOTAL_WAYPOINT_COUNT } from '@tarnway/core/backup/limits';
-import type { ByteSource } from '@tarnway/core/backup/zip-directory';
-import type { ProgressCallback } from '@tarnway/core/formats/types';
+import type { ByteSource, ProgressCallback } from '@tarnway/core/formats/types';
 import type { Coordinate } from '@tarnway/core/geo/types';
 import type { Waypoint } from '@tarnway/core/route/types';
 import { createActivityRepository, publishActivities } from '../../database/activity-repository';
