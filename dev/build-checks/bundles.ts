@@ -8,7 +8,7 @@ const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY_NAME = '.cache/phone-export';
 const OUTPUT_DIRECTORY = fileURLToPath(new URL(`../../frontend/${OUTPUT_DIRECTORY_NAME}`, import.meta.url));
 const FORBIDDEN_SOURCE_PATTERN =
-  /^\/?(dev|backend)\/|node_modules\/(@tarnway\/dev|leaflet|maplibre-gl|sql\.js|react-native-web)\//;
+  /^\/?(dev|backend)\/|node_modules\/(@tarnway\/dev|leaflet|maplibre-gl|sql\.js|react-native-web)\/|MaterialCommunityIcons\./;
 
 interface ExportedFiles {
   bundle: string;

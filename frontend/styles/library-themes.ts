@@ -1,15 +1,15 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 import { fontFamilies } from './tokens';
 
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular } }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: tones.action.main,
       onPrimary: colors.onTone,
       primaryContainer: tones.action.tint,

@@ -1,4 +1,4 @@
-import { formatDuration } from 'date-fns';
+import { formatDuration } from 'date-fns/formatDuration';
 import { t } from 'i18next';
 import { UNIT_SYSTEMS, type Units } from '../../i18n/formatter';
 
