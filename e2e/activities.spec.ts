@@ -58,7 +58,7 @@ test('scrolling loads older activities under their month', async ({ phone }) => 
 test.describe('with a run', () => {
   test.beforeEach(({ phone }) => importActivities(phone, [RUN]));
 
-  test('Undo brings back an activity that was deleted from its detail screen', async ({ phone }) => {
+  test('Undo restores an activity that was deleted from its detail screen', async ({ phone }) => {
     await returnToList(phone);
     await getActivityCard(phone, RUN.name).click();
     await tapButton(phone, 'Delete');

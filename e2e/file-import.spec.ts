@@ -36,7 +36,7 @@ test('imports a timed track as an activity, and uses it as a route', async ({ ph
   await expect(getStatistic(phone, 'Length')).toContainText('1.5 km');
 });
 
-test('notices the same file twice', async ({ phone }) => {
+test('detects a second import of the same file', async ({ phone }) => {
   await importRoute(phone, ROUTE);
   await tapButton(phone, 'Back');
   await pickFile(phone, 'Import', 'copy.gpx', formatRouteGpx(ROUTE));

@@ -38,7 +38,7 @@ test('sends no referrer, and loads nothing but tiles from other origins', async 
   }
 });
 
-test('explains a link that was cut short', async ({ backend, follower }) => {
+test('explains a truncated link', async ({ backend, follower }) => {
   await follower.goto((await createSharer(backend)).link.slice(0, -4));
   await expect(follower.getByRole('heading', { name: 'Link not found' })).toBeVisible();
 });

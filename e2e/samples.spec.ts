@@ -12,14 +12,14 @@ test('sample data is added once, however often it is loaded', async ({ phone, pa
   expect(await panel.countRows('routes')).toBe(SAMPLE_TRAILS.length);
 });
 
-test('the sample day strays once and ends with an uploaded activity', async ({ phone, panel }) => {
+test('the sample day goes off route once and ends with an uploaded activity', async ({ phone, panel }) => {
   test.slow();
   await panel.clickButton('Play a sample day');
   await expect(getVisibleText(phone, 'Uploaded to Strava')).toBeVisible();
   await expect(panel.getLogEntries('Alert log').filter({ hasText: 'onRoute' })).toHaveCount(1);
 });
 
-test('the sample day leaves a running recording alone', async ({ phone, panel }) => {
+test('the sample day does not change a running recording', async ({ phone, panel }) => {
   await startRecording(phone);
   await panel.clickButton('Play a sample day');
   await expect(panel.getControl('Sample status')).toHaveText('Save or discard the current recording first.');

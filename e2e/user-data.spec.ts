@@ -15,7 +15,7 @@ test.beforeEach(async ({ phone }) => {
   await openTab(phone, 'Settings');
 });
 
-test('a backup brings an activity back after a wipe', async ({ phone, panel }) => {
+test('a backup restores an activity after a wipe', async ({ phone, panel }) => {
   const { bytes } = await shareFile(phone, /^Export everything/);
   await tapButton(phone, 'Delete all data');
   await tapButton(phone, 'Delete everything');

@@ -42,7 +42,7 @@ test('a waypoint with typed coordinates joins a route', async ({ phone }) => {
   await expect(getButton(phone, 'Summit 1.1 km')).toBeVisible();
 });
 
-test('typed text is not lost without a question', async ({ phone }) => {
+test('leaving with unsaved text requires a confirmation', async ({ phone }) => {
   await openTab(phone, 'Routes');
   await tapButton(phone, 'Waypoints');
   await tapButton(phone, 'Add waypoint');

@@ -99,9 +99,9 @@ async function recordWalk() {
 /** Lists what a browser tolerates and a phone does not: text outside `Text`, and an SVG path that cannot be parsed. */
 function listInvalidViews() {
   return listNativeViews().flatMap(({ type, props, children }) => {
-    const strayTexts = TEXT_VIEW_TYPES.includes(type) ? [] : children.filter((child) => typeof child === 'string');
+    const unwrappedTexts = TEXT_VIEW_TYPES.includes(type) ? [] : children.filter((child) => typeof child === 'string');
     const invalidPaths = /NaN|Infinity|undefined/.test(props.d ?? '') ? [props.d] : [];
-    return [...strayTexts, ...invalidPaths].map((content) => `${type}: ${content}`);
+    return [...unwrappedTexts, ...invalidPaths].map((content) => `${type}: ${content}`);
   });
 }
 

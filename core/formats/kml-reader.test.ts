@@ -87,10 +87,10 @@ describe('KMZ reader', () => {
     });
 
     it('stops in the first chunk if the declared size is false', async () => {
-      const falsifiedArchive = Buffer.from(archive);
-      falsifiedArchive.writeUInt32LE(1000, falsifiedArchive.lastIndexOf('PK\x01\x02') + 24);
+      const corruptedArchive = Buffer.from(archive);
+      corruptedArchive.writeUInt32LE(1000, corruptedArchive.lastIndexOf('PK\x01\x02') + 24);
       let chunkCount = 0;
-      await expect(readTrackFile(falsifiedArchive, () => void chunkCount++)).rejects.toMatchObject({ code: 'damaged' });
+      await expect(readTrackFile(corruptedArchive, () => void chunkCount++)).rejects.toMatchObject({ code: 'damaged' });
       expect(chunkCount).toBe(1);
     });
   });

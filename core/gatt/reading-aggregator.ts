@@ -19,11 +19,11 @@ export function createReadingAggregator() {
   /** Merges the sensors per quantity. A nonzero value takes precedence: a sensor without its magnet reports 0. */
   function getValues(sensorIds: readonly string[], nowMs: number): SensorValues {
     function getQuantity(quantity: Quantity): number | null {
-      const freshValues = sensorIds.flatMap((sensorId) => {
+      const currentValues = sensorIds.flatMap((sensorId) => {
         const latest = valuesBySensorId.get(sensorId)?.[quantity];
         return latest && Math.abs(nowMs - latest.timeMs) <= STALE_TIMEOUT_MS ? (latest.value ?? []) : [];
       });
-      return freshValues.find((value) => value > 0) ?? freshValues[0] ?? null;
+      return currentValues.find((value) => value > 0) ?? currentValues[0] ?? null;
     }
     return {
       hr: getQuantity('hr'),

@@ -18,7 +18,7 @@ export function getCameraTile(camera: MapCamera): CameraTile {
   return { zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom) };
 }
 
-/** Returns the items to draw around `tile`, at least `minSpacing` points apart. Of two close items the later wins. */
+/** Returns the items to draw around `tile`, at least `minSpacing` points apart. Of two close items the later is kept. */
 export function selectMarkers<Item extends LatLon>(
   items: readonly Item[],
   tile: CameraTile,

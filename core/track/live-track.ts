@@ -5,7 +5,7 @@ import type { SeriesPoint, TrackPoint } from './types';
 
 const MAX_TAIL_COORDINATE_COUNT = 100;
 const MAX_HISTORY_COORDINATE_COUNT = 3000;
-/** Leaves room, so that the history is simplified rarely. */
+/** Below the limit, so that the history is simplified rarely. */
 const SIMPLIFIED_HISTORY_COORDINATE_COUNT = 2400;
 const TAIL_TOLERANCE_M = 1;
 const MAX_SERIES_POINT_COUNT = 200;

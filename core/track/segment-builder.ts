@@ -58,7 +58,7 @@ export function createSegmentBuilder(
     if (isDue || peakFields.length > 0) emitRecord({ ...values, timeMs, segmentIndex });
   }
 
-  /** Emits what thinning and smoothing have held back. */
+  /** Emits the records that thinning and smoothing have deferred. */
   function closeSegment(endMs: number): { nextSegmentIndex: number } {
     const closingFix = filter.getClosingFix();
     if (latestPoint && latestPoint.timeMs > lastPointTimeMs) emitRecord(latestPoint);

@@ -51,7 +51,7 @@ export function roundToHundredths(value: number): number {
 }
 
 /**
- * Downsamples to the mean of each bucket, which calms noise, but keeps peaks and outliers at their exact values.
+ * Downsamples to the mean of each bucket, which reduces noise, but keeps peaks and outliers at their exact values.
  * A bucket of only nulls is a gap.
  */
 export function createSeriesBuilder(maxX: number, bucketCount: number): SeriesBuilder {

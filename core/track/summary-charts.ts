@@ -10,7 +10,7 @@ const BUCKET_COUNT = 100;
 const MIN_AXIS_DISTANCE_M = 50;
 const MIN_AXIS_SPEED_MPS = 0.05;
 
-/** How far an activity has come at a record. */
+/** The recorded time and distance at a record. */
 export interface Progress {
   elapsedS: number;
   distanceM: number;

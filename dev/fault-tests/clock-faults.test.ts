@@ -110,7 +110,7 @@ describe('a cached first fix', () => {
     expect(app.runtime.location.store.getState()).toMatchObject({ fix: CACHED_FIX, signal: 'searching' });
   });
 
-  it('does not use up the alert of a waypoint', async () => {
+  it('does not consume the alert of a waypoint', async () => {
     const app = await startGuidanceTestApp({ waypoints: { Spring: [0, 1500] } });
     await app.standIns.locationProvider.emitFixes([CACHED_FIX]);
     expect(app.listAlertTypes()).toEqual([]);

@@ -66,7 +66,7 @@ describe('with the screen off, a call that never settles', () => {
     ['alertPlayer', 'playSignal'],
     ['notifier', 'cancelNotification'],
     ['clock', 'yieldToEventLoop'],
-  ])('does not hold back the off-route notification: %s.%s', async (serviceName, methodName) => {
+  ])('does not delay the off-route notification: %s.%s', async (serviceName, methodName) => {
     const app = await startLeavingRoute();
     vi.spyOn(app.standIns[serviceName], methodName).mockImplementation(createPendingPromise);
     setScreenOn(app, false);

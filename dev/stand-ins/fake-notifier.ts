@@ -21,7 +21,7 @@ export function createFakeNotifier({ stateStorage, clock }: StandInContext) {
     shown: [],
   });
 
-  function addToShade({ id, title, body }: LocalNotification): void {
+  function deliverNotification({ id, title, body }: LocalNotification): void {
     if (!store.getState().isPermissionGranted) return;
     store.setState(({ shown }) => ({ shown: [...omitNotification(shown, id), { id, title, body }] }));
   }
@@ -29,13 +29,13 @@ export function createFakeNotifier({ stateStorage, clock }: StandInContext) {
   clock.subscribeToSteps((nowMs) => {
     for (const notification of store.getState().scheduled.filter(({ timeMs }) => timeMs <= nowMs)) {
       store.setState(({ scheduled }) => ({ scheduled: omitNotification(scheduled, notification.id) }));
-      addToShade(notification);
+      deliverNotification(notification);
     }
   });
 
   const notifier: Notifier = {
     requestPermission: async () => store.getState().isPermissionGranted,
-    showNotification: async (notification) => addToShade(notification),
+    showNotification: async (notification) => deliverNotification(notification),
     async scheduleNotification(notification) {
       store.setState(({ scheduled }) => ({
         scheduled: [...omitNotification(scheduled, notification.id), notification],

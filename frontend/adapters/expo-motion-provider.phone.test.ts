@@ -23,7 +23,7 @@ jest.mock('expo-sensors', () => {
 
 const SENSORS = [Accelerometer, DeviceMotion, Magnetometer];
 const GRAVITY_MPS2 = 9.80665;
-const SHAKE_MPS2 = [1.5, -2, 0.5];
+const LINEAR_ACCELERATION_MPS2 = [1.5, -2, 0.5];
 
 /** Gravity in g as each platform's sensors report it: Android's points up, and iOS's points down. */
 const POSES = [
@@ -64,10 +64,13 @@ const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 function createDeviceMotionEvent(gravityG) {
   const includingGravity = gravityG.map((componentG, axisIndex) => {
     const gravity = componentG * GRAVITY_MPS2;
-    const accelerometer = SHAKE_MPS2[axisIndex] + gravity;
+    const accelerometer = LINEAR_ACCELERATION_MPS2[axisIndex] + gravity;
     return Platform.OS === 'android' ? accelerometer - 2 * gravity : accelerometer;
   });
-  return { acceleration: createReading(SHAKE_MPS2), accelerationIncludingGravity: createReading(includingGravity) };
+  return {
+    acceleration: createReading(LINEAR_ACCELERATION_MPS2),
+    accelerationIncludingGravity: createReading(includingGravity),
+  };
 }
 
 async function subscribeToSamples() {
@@ -87,7 +90,7 @@ beforeEach(() => {
 describe.each(POSES)('with the phone $name', ({ name, posture, pitchDeg, rollDeg }) => {
   const expectedAttitude = { pitchDeg: expect.closeTo(pitchDeg, 1), rollDeg: expect.closeTo(rollDeg, 1) };
 
-  it('reads the attitude from device motion, without the shake', async () => {
+  it('reads the attitude from device motion, without the linear acceleration', async () => {
     const { samples } = await subscribeToSamples();
     DeviceMotion.emitEvent(createDeviceMotionEvent(getGravity(name)));
     expect(computeAttitude(samples[0].down, POSTURE_LEVELS[posture])).toEqual(expectedAttitude);
@@ -118,7 +121,7 @@ it.each([
 
 it('skips device motion events that lack a vector', async () => {
   const { samples } = await subscribeToSamples();
-  DeviceMotion.emitEvent({ acceleration: createReading(SHAKE_MPS2) });
+  DeviceMotion.emitEvent({ acceleration: createReading(LINEAR_ACCELERATION_MPS2) });
   DeviceMotion.emitEvent({ accelerationIncludingGravity: createReading([0, 0, -9.8]) });
   expect(samples).toEqual([]);
 });

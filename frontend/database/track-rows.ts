@@ -4,7 +4,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { Connection, Database } from './database';
 import { sensorSamples, trackPoints } from './schema/activities';
 
-/** Small enough that processing one page does not hold up a frame or a fix for long. */
+/** Small enough that processing one page does not delay a frame or a fix for long. */
 export const PAGE_ROW_COUNT = 500;
 
 const KEY_COLUMN_COUNT = 2;

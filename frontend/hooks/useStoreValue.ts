@@ -7,7 +7,7 @@ type ReadableStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState'
 
 /**
  * Selects a value from a feature store, with shallow comparison.
- * Nothing renders while the app is in the background; the component catches up when the app returns.
+ * Nothing renders while the app is in the background; the component updates when the app returns to the foreground.
  */
 export function useStoreValue<State, Value>(store: ReadableStore<State>, selectValue: (state: State) => Value): Value {
   const { deviceStore } = useRuntime();

@@ -67,7 +67,7 @@ it('restores a line from its ways in any order and direction', () => {
   );
 });
 
-it('uses each step of any network exactly once, and invents none', () => {
+it('uses each step of any network exactly once, and adds none', () => {
   const listSteps = (lines) =>
     lines.flatMap((line) => line.slice(1).map((id, index) => String([id, line[index]].sort()))).sort();
   fc.assert(

@@ -2,7 +2,7 @@ import type { LatestResponse } from '@tarnway/core/api/live-share';
 
 const STALE_AGE_MS = 120_000;
 
-/** Covers the error of `clockOffsetMs` when an expiry is told apart from a stop. */
+/** Covers the error of `clockOffsetMs` when an expiry is distinguished from a stop. */
 const EXPIRY_TOLERANCE_MS = 10_000;
 
 export type PollResult = { outcome: 'active'; latest: LatestResponse } | { outcome: 'ended' | 'unknown' | 'failed' };

@@ -124,15 +124,15 @@ describe.concurrent('SIGKILL', { timeout: scaleRunCount(600_000) }, () => {
     const initialState = await inspectDirectory(createDirectory(template.directory), readState);
     const { stepCount, state: finalState } = await runOperation();
     expect(finalState).not.toEqual(initialState);
-    let wholeCount = 0;
+    let committedCount = 0;
     for (const killPoint of generateKillPoints(stepCount, KILLS_PER_OPERATION, 1)) {
       const { state } = await runOperation(killPoint);
       const isWhole = isDeepStrictEqual(state, finalState);
       expect(isWhole || isDeepStrictEqual(state, initialState), JSON.stringify(killPoint)).toBe(true);
-      if (isWhole) wholeCount++;
+      if (isWhole) committedCount++;
     }
     template.closeDatabase();
-    await annotate(`${stepCount} steps: ${wholeCount} whole, ${KILLS_PER_OPERATION - wholeCount} not at all`);
+    await annotate(`${stepCount} steps: ${committedCount} whole, ${KILLS_PER_OPERATION - committedCount} not at all`);
   });
 
   it.for(RECORDING_SEEDS)('keeps each acknowledged fix and exact statistics, seed %i', async (seed, { annotate }) => {

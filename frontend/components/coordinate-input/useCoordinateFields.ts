@@ -13,7 +13,7 @@ function isSamePosition(first: LatLon | null, second: LatLon | null): boolean {
   return first?.lat === second?.lat && first?.lon === second?.lon;
 }
 
-/** Holds the text of both fields, and keeps it in step with the parent's `position`. */
+/** Holds the text of both fields, and synchronizes it with the parent's `position`. */
 export function useCoordinateFields(position: LatLon | null, onChange: (position: LatLon | null) => void) {
   const { toasts } = useRuntime();
   const [fields, setFields] = useState(() => createCoordinateFields(position));

@@ -72,7 +72,7 @@ describe('a missing value', () => {
     expect(readValue('speed').detail).toBe('Location is off');
   });
 
-  it('tells a silent sensor from an unpaired one', async () => {
+  it('distinguishes a sensor without readings from an unpaired one', async () => {
     const { runtime, readValue } = await startApp();
     await runtime.sensors.pairSensor(SIMULATED_SENSORS.strap);
     expect([readValue('hr').detail, readValue('power').detail]).toEqual(['No signal', 'No sensor']);

@@ -45,7 +45,7 @@ export const POSITION_VALUES = {
   heading: {
     icon: 'compass',
     tone: 'premium',
-    // The direction of travel is immune to the magnet in a phone mount.
+    // The direction of travel is unaffected by the magnet in a phone mount.
     formatValue: ({ location, compassHeadingDeg }) =>
       formatHeading(location.isMoving ? location.headingDeg : compassHeadingDeg),
     getMissingReason: (inputs) => findGpsProblem(inputs) ?? 'notMoving',

@@ -11,7 +11,7 @@ export function logOutputFailure(error: unknown): void {
 export function createOutputRunner({ services: { clock }, scheduler }: FeatureContext) {
   const runningCalls = new Set<{ startedAtMs: number; finishCall(): void }>();
 
-  scheduler.addTask(function abandonOverdueOutputs(nowMs) {
+  scheduler.addTask(function timeOutPendingOutputs(nowMs) {
     for (const { startedAtMs, finishCall } of runningCalls) {
       if (hasDurationElapsed(OUTPUT_TIMEOUT_MS, startedAtMs, nowMs)) finishCall();
     }

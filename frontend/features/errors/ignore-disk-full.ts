@@ -1,6 +1,6 @@
 import { isDiskFullError } from './user-error';
 
-/** A rejection handler for a write that the app can do without. */
+/** A rejection handler for an optional write. */
 export function ignoreDiskFull(error: unknown): void {
   if (!isDiskFullError(error)) throw error;
 }

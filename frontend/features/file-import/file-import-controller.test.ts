@@ -143,13 +143,13 @@ describe('saving an import', () => {
     ]);
   });
 
-  it('notices standalone waypoints that exist', async () => {
+  it('detects standalone waypoints that exist', async () => {
     await importFile(app, WAYPOINTS_GPX);
     await importFile(app, `<gpx>${WAYPOINT}<wpt lat="1" lon="2"/></gpx>`);
     expect(await app.runtime.waypoints.listWaypoints()).toMatchObject([{ name: 'Spring' }, { name: 'Waypoint' }]);
   });
 
-  it('does not take the reversed track for a duplicate', async () => {
+  it('does not classify the reversed track as a duplicate', async () => {
     await importFile(app, TIMED_GPX);
     const { selection } = await pickFile(app, formatTrackGpx(generateTrackPoints(100).reverse()));
     expect(selection.lines).toHaveLength(1);
@@ -163,7 +163,7 @@ describe.each(['route', 'activity'])('saving an import as a %s', (target) => {
     return fileImport.saveSelection();
   }
 
-  it('notices the same track in another encoding and under another file name', async () => {
+  it('detects the same track in another encoding and under another file name', async () => {
     const [savedId] = await importFile(app, TIMED_GPX, target);
     await pickFile(app, Buffer.from(`\uFEFF${TIMED_GPX}`, 'utf16le'), 'copy.gpx');
     fileImport.selectTarget(target);

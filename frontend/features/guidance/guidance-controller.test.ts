@@ -138,7 +138,7 @@ describe('walking backward', () => {
 });
 
 describe('changes to the followed route', () => {
-  it('ends when the route is deleted, and leaves its Undo on offer', async () => {
+  it('ends when the route is deleted, and keeps its Undo available', async () => {
     const app = await startAt500M();
     await app.runtime.routes.deleteRoute(app.routeId);
     expect(app.getState().status).toBe('idle');

@@ -120,7 +120,7 @@ export function reverseSession(session: GuidanceSession): GuidanceSession {
   };
 }
 
-/** Today's destination moves with its waypoint, and ends if the waypoint is gone. */
+/** Today's destination moves with its waypoint, and is cleared if the waypoint is deleted. */
 export function replaceWaypoints(session: GuidanceSession, waypoints: Waypoint[]): GuidanceSession {
   const route = { ...session.route, ...indexWaypoints(session.route.index, waypoints) };
   const measureShiftM = (pass: WaypointPass) =>

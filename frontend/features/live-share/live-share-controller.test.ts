@@ -249,17 +249,17 @@ describe('a wipe that cannot reach the server', () => {
     await app.runtime.userData.wipeData();
   });
 
-  it('says so', () => {
+  it('reports the pending deletion', () => {
     expect(getToastMessage()).toContain('keeps trying');
   });
 
-  it('retries the DELETE, and then forgets the token', async () => {
+  it('retries the DELETE, and then deletes the token', async () => {
     await advanceSeconds(30);
     expect((await readLatest(session)).statusCode).toBe(410);
     expect(listSecrets()).toEqual([]);
   });
 
-  it('forgets the token once the session has expired', async () => {
+  it('deletes the token once the session has expired', async () => {
     setNetwork('offline');
     skipSeconds(3600);
     await advanceSeconds(1);

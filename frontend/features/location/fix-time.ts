@@ -42,7 +42,7 @@ export function createFixTimeConverter() {
       offsetMs = lagMs;
     } else if (lateArrival && isLagConstant(lateArrival, { fix, lagMs })) {
       offsetMs = lagMs;
-      // That fix was taken for an outdated one, so it is repeated with its converted time.
+      // That fix was classified as outdated, so it is repeated with its converted time.
       fixes.unshift(lateArrival.fix);
     }
     lateArrival = isLate(lagMs) ? { fix, lagMs } : null;

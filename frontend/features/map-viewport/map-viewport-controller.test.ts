@@ -36,7 +36,7 @@ it('writes the camera when the app leaves the foreground', async () => {
   expect(await readCameraAfterRestart(app)).toEqual(LATER_CAMERA);
 });
 
-it('forgets the camera on a wipe', async () => {
+it('deletes the stored camera on a wipe', async () => {
   const app = await startWithSavedCamera();
 
   await app.runtime.mapViewport.wipeData();

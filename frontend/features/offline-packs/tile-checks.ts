@@ -45,7 +45,7 @@ function listNeighbors({ z, x, y }: TileAddress): TileAddress[] {
 }
 
 /**
- * Tells a server fault from the edge of the coverage, beyond which tiles are absent in groups.
+ * Distinguishes a server fault from the edge of the coverage, beyond which tiles are absent in groups.
  * It is a fault if real tiles enclose an absent tile, or if no two absent tiles touch.
  */
 export function hasMissingTiles(absentTiles: readonly TileAddress[], ranges: readonly TileRange[]): boolean {

@@ -62,7 +62,7 @@ it('adds the declination of the current position to a true heading', async () =>
   expect(selectHeadingDeg(app.getState(), 'true')).toBeCloseTo(5, 0);
 });
 
-it('updates the declination after a long journey', async () => {
+it('updates the declination after a large change of position', async () => {
   const app = await startSensing();
   await moveTo(app, SEATTLE);
   await moveTo(app, BOSTON);

@@ -24,7 +24,7 @@ describe('process death', () => {
     return app.restartProcess();
   }
 
-  it('comes back paused with all 100 points', async () => {
+  it('is restored as paused, with all 100 points', async () => {
     const app = await restartAfter(600);
     expect(getRecordingState(app)).toMatchObject({ status: 'paused', elapsedS: 100, statistics: { pointCount: 100 } });
   });

@@ -100,7 +100,7 @@ export async function createRoutesController(
     });
   }
 
-  // Hidden rows do no harm if a full disk prevents the purge.
+  // Hidden rows have no effect if a full disk prevents the purge.
   await repository.purgeHiddenRoutes().catch((error: unknown) => console.warn('purgeHiddenRoutes failed', error));
 
   return {

@@ -111,14 +111,14 @@ describe('restore', () => {
 });
 
 describe('entitlement', () => {
-  it('holds after an offline restart', async () => {
+  it('persists after an offline restart', async () => {
     const app = await startSubscribed();
     app.standIns.connectivityMonitor.store.setState({ mode: 'offline' });
 
     expect(isActive(await app.restartProcess())).toBe(true);
   });
 
-  it('holds after a wipe', async () => {
+  it('persists after a wipe', async () => {
     const app = await startSubscribed();
 
     await app.runtime.settings.wipeData();

@@ -113,12 +113,12 @@ async function storeUserData(runtime, data) {
 it('returns identical data after export, wipe and restore', { timeout: 120_000 }, async () => {
   const property = fc.asyncProperty(userData, async (data) => {
     const app = await startTestApp();
-    const freshData = await readUserData(app.runtime);
+    const initialData = await readUserData(app.runtime);
     await storeUserData(app.runtime, data);
     const expectedData = await readUserData(app.runtime);
     const archive = await exportArchive(app);
     await app.runtime.userData.wipeData();
-    expect(await readUserData(app.runtime)).toEqual(freshData);
+    expect(await readUserData(app.runtime)).toEqual(initialData);
     await restoreArchive(app, archive);
     expect(await readUserData(app.runtime)).toEqual(expectedData);
   });

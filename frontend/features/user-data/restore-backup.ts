@@ -13,7 +13,7 @@ import type { RestoreCounts, UserDataContext } from './types';
 
 interface Restore extends UserDataContext {
   reader: BackupReader;
-  /** What the phone had at the start. It is left alone even if the user deletes it meanwhile, so that Undo works. */
+  /** What the phone had at the start. It is skipped even if the user deletes it meanwhile, so that Undo works. */
   presentIds: Set<string>;
   stagedActivityIds: string[];
   stagedRouteIds: string[];

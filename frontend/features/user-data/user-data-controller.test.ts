@@ -52,7 +52,7 @@ describe('export', () => {
   it.each([
     'https://tiles.example/{z}/{x}/{y}.png?apikey=k3y',
     'https://tiles.example/k3y0123456789abcdef0123/{z}/{x}/{y}.png',
-  ])('leaves out the map source %s, and says so', async (urlTemplate) => {
+  ])('leaves out the map source %s, and reports it', async (urlTemplate) => {
     const app = await startTestApp();
     await app.runtime.mapSources.addCustomSource({ ...MAP_SOURCE, urlTemplate });
     expect(readDataFile(await exportArchive(app))).not.toContain('k3y');
@@ -77,7 +77,7 @@ describe('export', () => {
 });
 
 describe('restore', () => {
-  it('brings everything to another phone', async () => {
+  it('restores all data on another phone', async () => {
     const app = await startTestApp();
     expect(await restoreArchive(app, archive)).toEqual({ activityCount: 2, routeCount: 1, waypointCount: 2 });
     expect(await readUserData(app.runtime)).toEqual(expectedData);
@@ -90,7 +90,7 @@ describe('restore', () => {
     expect(await readUserData(app.runtime)).toEqual(expectedData);
   });
 
-  it('brings back an activity whose Undo is still showing', async () => {
+  it('restores an activity whose deletion is pending', async () => {
     const app = await startTestApp();
     await restoreArchive(app, archive);
     await app.runtime.activities.deleteActivity(expectedData.activities[0].id);

@@ -36,7 +36,7 @@ function TurnTile({ bearingDeg }: Pick<CompassTarget, 'bearingDeg'>) {
 function getSubtitleKey(target: CompassTarget | null) {
   if (!target) return 'compass.target.chooseHint';
   if (target.distanceM === null) return 'liveValues.missingReasons.noSignal';
-  return target.isChosen ? 'compass.target.chosen' : 'compass.target.next';
+  return target.isUserSelected ? 'compass.target.chosen' : 'compass.target.next';
 }
 
 interface TargetCardProps {
@@ -87,7 +87,7 @@ export function TargetCard({ target, onChoose }: TargetCardProps) {
         title={t('compass.target.choose')}
         onClose={() => setIsSheetOpen(false)}
         footer={
-          target?.isChosen && (
+          target?.isUserSelected && (
             <Button
               isFlexible
               variant="tinted"

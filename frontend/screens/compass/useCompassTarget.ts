@@ -9,7 +9,7 @@ import { useDialBearingDeg } from './useCompassReading';
 export interface CompassTarget {
   waypoint: Waypoint;
   /** False for the next waypoint of the followed route. */
-  isChosen: boolean;
+  isUserSelected: boolean;
   /** Both are null without a current position. */
   bearingDeg: number | null;
   distanceM: number | null;
@@ -19,18 +19,18 @@ export interface CompassTarget {
 export function useCompassTarget(waypointId: string | null): CompassTarget | null {
   const { waypoints, guidance, location } = useRuntime();
   const revision = useStoreValue(waypoints.store, (state) => state.revision);
-  const { data: chosenWaypoint } = useQuery({
+  const { data: selectedWaypoint } = useQuery({
     queryKey: ['compassWaypoint', waypointId, revision],
     queryFn: () => (waypointId === null ? null : waypoints.readWaypoint(waypointId)),
   });
   const nextWaypoint = useStoreValue(guidance.store, (state) => state.progress?.nextWaypoint?.waypoint);
   const fix = useStoreValue(location.store, selectCurrentFix);
-  const waypoint = chosenWaypoint ?? nextWaypoint;
+  const waypoint = selectedWaypoint ?? nextWaypoint;
   const bearingDeg = useDialBearingDeg(fix && waypoint ? computeBearingDeg(fix, waypoint) : null);
   if (!waypoint) return null;
   return {
     waypoint,
-    isChosen: waypoint === chosenWaypoint,
+    isUserSelected: waypoint === selectedWaypoint,
     bearingDeg,
     distanceM: fix && computeDistanceM(fix, waypoint),
   };

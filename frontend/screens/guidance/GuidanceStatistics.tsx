@@ -18,12 +18,12 @@ export function GuidanceStatistics() {
   const size = useIsNarrowScreen() ? 'title' : 'display';
   const progress = useGuidanceState((state) => state.progress);
   const destination = useGuidanceState((state) => state.destination);
-  const isUnderway = useGuidanceState((state) => state.status === 'following' && state.arrival === null);
+  const isBeforeArrival = useGuidanceState((state) => state.status === 'following' && state.arrival === null);
   if (!progress) return null;
 
   const { remainingM, remainingAscentM, remainingDescentM, remainingTimeS, arrivalTimeMs } = progress;
   const isDescending = remainingAscentM === 0 && Boolean(remainingDescentM);
-  const missedSunsetMs = isUnderway ? progress.missedSunsetMs : null;
+  const missedSunsetMs = isBeforeArrival ? progress.missedSunsetMs : null;
   return (
     <>
       <Row justify="space-between">
@@ -37,7 +37,7 @@ export function GuidanceStatistics() {
           label={t(isDescending ? 'guidance.statistics.descent' : 'guidance.statistics.ascent')}
           measurement={formatShortLength(isDescending ? remainingDescentM : remainingAscentM)}
         />
-        {isUnderway && remainingTimeS <= MAX_ARRIVAL_TIME_S ? (
+        {isBeforeArrival && remainingTimeS <= MAX_ARRIVAL_TIME_S ? (
           <Statistic
             size={size}
             label={t('guidance.statistics.arrivalIn', { timeSpan: formatTimeSpan(remainingTimeS) })}
