@@ -16,6 +16,8 @@ interface PreviewState {
   platform: Configuration['platform'];
   hasBackend: boolean;
   hasMapKey: boolean;
+  /** The map throws while it renders, which shows the app's crash screen. */
+  hasMapFault: boolean;
 }
 
 /** The simulated phone and build. The app reads the build values at its next start. */
@@ -24,6 +26,7 @@ export const previewStore = createStandInStore<PreviewState>(localStorage, 'prev
   platform: 'android',
   hasBackend: true,
   hasMapKey: true,
+  hasMapFault: false,
 });
 
 export function readPreviewConfiguration(): Configuration {

@@ -34,6 +34,11 @@ export function PhoneSection({ standIns: { appLifecycle, connectivityMonitor, di
         value={useStore(appLifecycle.store).isForeground}
         onChange={(isForeground) => appLifecycle.store.setState({ isForeground })}
       />
+      <CheckboxControl
+        label="Map crashes"
+        value={useStore(previewStore).hasMapFault}
+        onChange={(hasMapFault) => previewStore.setState({ hasMapFault })}
+      />
       <ButtonControl label="Kill and restart the app" onClick={() => location.reload()} />
       <LogOutput label="System log" entries={useStore(systemLauncher.store).log} />
     </PanelSection>

@@ -1,9 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { readFileSync } from 'node:fs';
 import { ControlPanel } from '../support/control-panel';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const STYLESHEET_PATH = 'e2e/screenshots/screenshot.css';
+const STYLESHEET = readFileSync('e2e/screenshots/screenshot.css', 'utf8');
 const TRANSITION_DURATION_MS = 400;
 
 async function findSeriousViolations(page: Page) {
@@ -17,7 +18,7 @@ async function findSeriousViolations(page: Page) {
 async function saveScreenshot(phone: Locator, fileName: string) {
   await phone.page().waitForTimeout(TRANSITION_DURATION_MS);
   await expect(phone.locator('[data-tiles-loading="true"]').filter({ visible: true })).toHaveCount(0);
-  await phone.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png`, stylePath: STYLESHEET_PATH });
+  await phone.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png`, style: STYLESHEET });
 }
 
 /** Saves the current screen in both themes and checks it with axe-core. A dense screen is also saved at 320x568. */

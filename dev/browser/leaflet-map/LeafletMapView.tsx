@@ -13,6 +13,8 @@ import {
   useState,
   type CSSProperties,
 } from 'react';
+import { useStore } from 'zustand';
+import { previewStore } from '../preview-store';
 import { LeafletLine, LeafletMarker, LeafletPolygon, LeafletTiles } from './leaflet-layers';
 import './leaflet-map.css';
 import { usePointerGestures } from './usePointerGestures';
@@ -71,6 +73,8 @@ export function LeafletMapView({
   isInteractive,
   ...events
 }: MapViewProps) {
+  const hasMapFault = useStore(previewStore, (state) => state.hasMapFault);
+  if (hasMapFault) throw new Error('map view failed to render');
   const frameRef = useRef<HTMLDivElement>(null);
   const [map] = useState(() => createMap(initialCamera));
   const [camera, setCamera] = useState(initialCamera);

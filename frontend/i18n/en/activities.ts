@@ -20,8 +20,6 @@ export const activities = {
     missingTitle: 'This activity is gone',
     missingMessage: 'It was deleted from this phone.',
     noTrack: 'Recorded without GPS',
-    fullScreen: 'Open full-screen map',
-    terrain: 'View in 3D',
     renameTitle: 'Rename activity',
     useAsRoute: 'Use as route',
     exportGpx: 'Export GPX',

@@ -26,7 +26,7 @@ export const guidance = {
       spoken: 'Off route, {{distance}}, the route is {{direction}}',
     },
     gap: {
-      title: '{{distance}} to the next part',
+      title: '{{distance}} to next part',
       body: 'Gap in the route. It resumes to the {{direction}}.',
       spoken: 'The route has a gap. It continues in {{distance}}, {{direction}}',
     },

@@ -27,8 +27,7 @@ export const subscription = {
   },
   productsError: { title: 'Couldn’t load the price', message: 'Check your connection and try again.' },
   card: {
-    subtitle: 'National maps, aerial views and 3D',
-    status: 'Subscription',
+    subtitle: 'National, aerial and 3D',
     active: 'Active',
     inactive: 'Not subscribed',
   },

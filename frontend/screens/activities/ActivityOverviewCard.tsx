@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Flex';
 import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
+import { MAP_CARD_SIDE_INSET, MapCardButtons } from '../../components/map/MapCardButtons';
 import { Pill } from '../../components/Pill';
 import { RenameDialog } from '../../components/RenameDialog';
 import { RoundButton } from '../../components/RoundButton';
@@ -41,21 +42,17 @@ function TrackPicture({ activity: { id: activityId, type, summary }, cursor }: O
     );
   }
   return (
-    <ActivityMap segments={summary.segments} cursor={cursor} isInteractive={false} style={styles.map}>
-      <Column justify="space-between" style={styles.mapButtons}>
-        <RoundButton
-          variant="floating"
-          icon="expand-outline"
-          label={t('activities.detail.fullScreen')}
-          onPress={() => navigation.navigate('ActivityMap', { activityId })}
-        />
-        <RoundButton
-          variant="floating"
-          icon="cube-outline"
-          label={t('activities.detail.terrain')}
-          onPress={() => navigation.navigate('Terrain', { activityId })}
-        />
-      </Column>
+    <ActivityMap
+      segments={summary.segments}
+      cursor={cursor}
+      isInteractive={false}
+      sideInset={MAP_CARD_SIDE_INSET}
+      style={styles.map}
+    >
+      <MapCardButtons
+        onOpenMap={() => navigation.navigate('ActivityMap', { activityId })}
+        onOpenTerrain={() => navigation.navigate('Terrain', { activityId })}
+      />
     </ActivityMap>
   );
 }
@@ -102,7 +99,6 @@ export function ActivityOverviewCard({ activity, cursor }: OverviewProps) {
 const styles = StyleSheet.create({
   map: { height: 220 },
   placeholder: { height: 130 },
-  mapButtons: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, right: spacing.sm },
   typePill: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: { paddingVertical: 10, paddingLeft: 15, paddingRight: 11 },
 });

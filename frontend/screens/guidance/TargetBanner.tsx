@@ -50,7 +50,11 @@ export function TargetBanner({ target }: { target: GuidanceTarget }) {
   const isAlarm = target.reason === 'rejoin';
   const bannerColor = isAlarm ? bannerColors.alarm : bannerColors.information;
   return (
-    <Row role="alert" gap="md" style={[styles.banner, { backgroundColor: bannerColor }]}>
+    <Row
+      role="alert"
+      gap="md"
+      style={[styles.banner, isNarrowScreen && styles.narrowBanner, { backgroundColor: bannerColor }]}
+    >
       <View style={[styles.disc, !isNarrowScreen && styles.largeDisc]}>
         <View style={{ transform: [{ rotate: `${Math.round(target.bearingDeg - mapHeadingDeg)}deg` }] }}>
           <Icon name="arrow-up" size={32} color={bannerColor} />
@@ -60,7 +64,7 @@ export function TargetBanner({ target }: { target: GuidanceTarget }) {
         <AppText variant={isAlarm && !isNarrowScreen ? 'title' : 'heading'} color={bannerColors.foreground}>
           {title}
         </AppText>
-        <AppText variant="small" color={bannerColors.foreground}>
+        <AppText variant={isNarrowScreen && !isAlarm ? 'caption' : 'small'} color={bannerColors.foreground}>
           {isMuted ? t('guidance.mutedBody', { body }) : body}
         </AppText>
       </Column>
@@ -71,6 +75,7 @@ export function TargetBanner({ target }: { target: GuidanceTarget }) {
 
 const useStyles = createThemedStyles(({ shadows }) => ({
   banner: { padding: spacing.md, borderRadius: radius.card, boxShadow: shadows.floating },
+  narrowBanner: { gap: spacing.sm, padding: spacing.sm },
   disc: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

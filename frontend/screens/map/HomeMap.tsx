@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap } from '../../components/map/AppMap';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,13 +11,10 @@ import { useWaypointOverlay } from '../waypoints/useWaypointOverlay';
 import { useFollowCamera } from './useFollowCamera';
 import { useRouteOverview } from './useRouteOverview';
 
-const TOP_CONTROLS_HEIGHT = 64;
-
 /** The part of the home screen that renders with each fix. Its `children` do not. */
-export function HomeMap({ children }: { children: ReactNode }) {
+export function HomeMap({ topInset, children }: { topInset: number; children: ReactNode }) {
   const { mapViewport } = useRuntime();
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const mapRef = useRef<MapViewHandle>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const framedBounds = useStoreValue(mapViewport.store, (state) => state.framedBounds);
@@ -36,7 +32,7 @@ export function HomeMap({ children }: { children: ReactNode }) {
     <AppMap
       ref={mapRef}
       isFullScreen
-      topInset={insets.top + TOP_CONTROLS_HEIGHT}
+      topInset={topInset}
       hasPosition
       hasScaleBar
       fitBounds={framedBounds ?? undefined}

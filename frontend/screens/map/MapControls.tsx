@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from '../../components/OfflineBar';
 import { RoundButton } from '../../components/RoundButton';
@@ -39,11 +39,17 @@ function ShortcutButtons() {
   ));
 }
 
+interface MapControlsProps {
+  isPanelExpanded: boolean;
+  /** Receives the bottom edge of the banners while it is below the middle of the map, and otherwise 0. */
+  onBannerInsetChange(inset: number): void;
+}
+
 /**
  * The controls and banners over the home map. When banners or a small screen leave too little height, the search bar
  * and the shortcuts share one row. An expanded panel leaves only the banners.
  */
-export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
+export function MapControls({ isPanelExpanded, onBannerInsetChange }: MapControlsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { services } = useRuntime();
@@ -54,6 +60,11 @@ export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
   const hasColumn = !isPanelExpanded && !isCompact;
   const hasRow = !isPanelExpanded && isCompact;
   const openSearch = () => navigation.navigate('RouteSearch');
+
+  function handleFreeAreaLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    onBannerInsetChange(layout.y > layout.height ? layout.y : 0);
+  }
+
   return (
     <View style={[styles.container, { paddingTop }]} onLayout={handleLayout}>
       {hasColumn && <SearchBar onPress={openSearch} />}
@@ -71,7 +82,7 @@ export function MapControls({ isPanelExpanded }: { isPanelExpanded: boolean }) {
           <LapseNotice />
         </View>
       </ScrollView>
-      <View style={styles.freeArea}>
+      <View style={styles.freeArea} onLayout={handleFreeAreaLayout}>
         <View style={styles.badges}>
           {!isPanelExpanded && <OfflineBar isFloating message={t('map.offline')} />}
           {!isPanelExpanded && <LiveShareBadge />}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../components/Flex';
@@ -11,6 +12,7 @@ import { usePanelExpansion } from './usePanelExpansion';
 
 /** Below the status bar. A panel that needs more than the rest of the screen scrolls. */
 const MIN_MAP_HEIGHTS = { collapsed: 210, expanded: 148 };
+const TOP_CONTROLS_HEIGHT = 64;
 
 export function MapScreen() {
   const { guidance, recording } = useRuntime();
@@ -18,13 +20,16 @@ export function MapScreen() {
   const isRecording = useStoreValue(recording.store, (state) => state.status !== 'idle');
   const recordingPanelKey = isRecording ? 'recording' : 'idle';
   const [isExpanded, setIsExpanded] = usePanelExpansion(isGuiding ? 'guidance' : recordingPanelKey);
-  const minHeight = useSafeAreaInsets().top + MIN_MAP_HEIGHTS[isExpanded ? 'expanded' : 'collapsed'];
+  const [bannerInset, setBannerInset] = useState(0);
+  const insets = useSafeAreaInsets();
+  const topInset = Math.max(bannerInset, insets.top + (isExpanded ? 0 : TOP_CONTROLS_HEIGHT));
+  const minHeight = insets.top + MIN_MAP_HEIGHTS[isExpanded ? 'expanded' : 'collapsed'];
   const Panel = isGuiding ? GuidancePanel : RecordingPanel;
   return (
     <Column isFlexible style={{ overflow: 'hidden' }}>
       <View style={{ flex: 1, minHeight }}>
-        <HomeMap>
-          <MapControls isPanelExpanded={isExpanded} />
+        <HomeMap topInset={topInset}>
+          <MapControls isPanelExpanded={isExpanded} onBannerInsetChange={setBannerInset} />
         </HomeMap>
       </View>
       <Panel isExpanded={isExpanded} onExpandedChange={setIsExpanded} />

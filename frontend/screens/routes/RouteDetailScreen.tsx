@@ -2,15 +2,15 @@ import { locateOutlineWaypoints } from '@tarnway/core/route/outline';
 import type { RouteOverview, Waypoint } from '@tarnway/core/route/types';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Flex';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
+import { MAP_CARD_SIDE_INSET, MapCardButtons } from '../../components/map/MapCardButtons';
 import { Notice } from '../../components/Notice';
 import { PagedRows } from '../../components/PagedRows';
-import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -38,30 +38,23 @@ interface DetailCardProps {
 }
 
 function SummaryCard({ route, waypoints }: DetailCardProps) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const coverage = useRouteCoverage(route.id);
-  const openMap = () => navigation.navigate('RouteMap', { routeId: route.id });
   return (
     <Card variant="flush">
       <RouteMap
         style={styles.map}
         isInteractive={false}
+        sideInset={MAP_CARD_SIDE_INSET}
         fitBounds={route.outline.bounds}
         segments={route.outline.segments}
         waypoints={waypoints}
         overlays={[coverage.overlay]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={openMap} />
-        <Column gap="sm" style={styles.mapButtons}>
-          <RoundButton variant="floating" icon="expand" label={t('routes.openMap')} onPress={openMap} />
-          <RoundButton
-            variant="floating"
-            icon="cube-outline"
-            label={t('routes.openTerrain')}
-            onPress={() => navigation.navigate('Terrain', { routeId: route.id })}
-          />
-        </Column>
+        <MapCardButtons
+          onOpenMap={() => navigation.navigate('RouteMap', { routeId: route.id })}
+          onOpenTerrain={() => navigation.navigate('Terrain', { routeId: route.id })}
+        />
       </RouteMap>
       <Column gap="sm" style={styles.summary}>
         <AppText role="heading" variant="title" style={styles.name}>
@@ -161,7 +154,6 @@ export function RouteDetailScreen({ route: { params } }: RootScreenProps<'RouteD
 
 const styles = StyleSheet.create({
   map: { height: 180 },
-  mapButtons: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   summary: { padding: spacing.md - 1, paddingTop: spacing.sm },
   name: { paddingHorizontal: spacing.xs },
   chart: { paddingHorizontal: spacing.xs },

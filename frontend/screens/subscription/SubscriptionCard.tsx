@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
-import { InsetList } from '../../components/InsetList';
-import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Flex';
+import { IconBadge } from '../../components/IconBadge';
 import { Pill } from '../../components/Pill';
+import { TitleBlock } from '../../components/TitleBlock';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { BillingFailureNotice } from './BillingFailureNotice';
@@ -15,39 +16,38 @@ export function SubscriptionCard() {
   const { subscription } = useRuntime();
   const [isActive] = useSetting('subscriptionActive');
   const { pendingOperation, failure, isPaywallOpen } = useStoreValue(subscription.store, (state) => state);
+  const { tint, badge } = useTheme().tones.premium;
   return (
-    <Card>
-      <CardHeading
-        icon="diamond"
-        tone="premium"
-        title={t('subscription.title')}
-        subtitle={t('subscription.card.subtitle')}
-      />
-      <InsetList>
-        <ListRow
-          icon="ribbon"
-          tone="premium"
-          title={t('subscription.card.status')}
-          value={isActive ? undefined : t('subscription.card.inactive')}
-          accessory={isActive && <Pill variant="gold" icon="checkmark" label={t('subscription.card.active')} />}
+    <Card style={{ backgroundColor: tint, borderColor: badge }}>
+      <Row gap="md">
+        <IconBadge variant="solid" icon="diamond" tone="premium" />
+        <TitleBlock
+          title={t('subscription.title')}
+          subtitle={t(isActive ? 'subscription.card.subtitle' : 'subscription.card.inactive')}
         />
-        {!isActive && (
-          <ListRow
-            icon="lock-open"
-            tone="premium"
-            title={t('subscription.subscribe')}
-            onPress={() => subscription.openPaywall()}
-          />
-        )}
-        <ListRow
-          icon="refresh"
+        {isActive && <Pill variant="gold" icon="checkmark" label={t('subscription.card.active')} />}
+      </Row>
+      <Row isWrapping>
+        <Button
+          isFlexible
+          size="small"
+          variant="outlined"
           tone="premium"
-          title={t('subscription.restore')}
-          accessory={pendingOperation === 'restore' ? <ActivityIndicator aria-hidden size={18} /> : undefined}
+          label={t('subscription.restore')}
+          isLoading={pendingOperation === 'restore'}
           isDisabled={pendingOperation !== null}
           onPress={() => void subscription.restore()}
         />
-      </InsetList>
+        {!isActive && (
+          <Button
+            isFlexible
+            size="small"
+            variant="gold"
+            label={t('subscription.subscribe')}
+            onPress={() => subscription.openPaywall()}
+          />
+        )}
+      </Row>
       {failure && !isPaywallOpen && <BillingFailureNotice failure={failure} />}
     </Card>
   );
