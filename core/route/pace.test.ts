@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { estimateHikingTimeS } from './measure-route';
 import { estimateRemainingTimeS, INITIAL_PACE, updatePace } from './pace';
+import { estimateHikingTimeS } from './time-estimate';
 
 const EFFORT = { lengthM: 6000, ascentM: 0, descentM: 0 };
 

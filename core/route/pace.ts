@@ -1,5 +1,5 @@
-import { estimateHikingTimeS, type RouteEffort } from './measure-route';
 import { measureEffort, type RouteElevation } from './route-elevation';
+import { estimateHikingTimeS, type RouteEffort } from './time-estimate';
 
 interface PaceSample {
   timeMs: number;

@@ -2,8 +2,8 @@ import { addElevation, createElevationTotals } from '../track/elevation-totals';
 import type { SeriesPoint } from '../track/types';
 import { findLastIndexAtMost } from '../math/sorted-search';
 import { interpolateLinear } from '../math/number';
-import type { RouteEffort } from './measure-route';
 import type { SegmentIndex } from './segment-index';
+import type { RouteEffort } from './time-estimate';
 
 /** Parallel arrays over the coordinates that have an elevation. Ascent and descent are totals from the start. */
 export interface RouteElevation {

@@ -2,7 +2,7 @@ import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/tr
 import { describe, expect, it } from 'vitest';
 import { computeDistanceM } from '../geo/sphere';
 import { computeHeartRateZones } from './heart-rate-zones';
-import { interpolateSeries } from './series';
+import { interpolateSeries } from './series-lookup';
 import { addRecord, createStatisticsAccumulator } from './statistics';
 import { createSummaryBuilder } from './summary';
 import { findTimelinePosition, sliceTimeline } from './timeline';

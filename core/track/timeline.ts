@@ -1,7 +1,7 @@
 import { interpolatePosition } from '../geo/interpolate-position';
 import type { Coordinate, LatLon } from '../geo/types';
 import { interpolateLinear } from '../math/number';
-import { findNeighbors } from './series';
+import { findNeighbors } from './series-lookup';
 import type { ActivitySummary, TimelineEntry } from './summary-types';
 import type { TimeRange } from './trim';
 

@@ -1,37 +1,16 @@
-import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { unprojectMercator } from '@tarnway/core/geo/mercator';
 import type { BoundingBox } from '@tarnway/core/geo/types';
 import { isPackPending, type OfflinePack } from '@tarnway/core/tiles/pack';
 import { createBoxArea, planPack } from '@tarnway/core/tiles/pack-plan';
 import type { TileAddress } from '@tarnway/core/tiles/types';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
+import { startScriptedTileServer } from './scripted-tile-server';
 import { startTestApp, type TestApp, type TestAppOptions } from './test-app';
-import { createTestTileImage } from './test-tile-image';
 
 /** A tile of the sample area, where the free and the featured sources have coverage. */
 export const ORIGIN_TILE: TileAddress = { z: 14, x: 8570, y: 5790 };
 
 const WAIT_OPTIONS = { timeout: 30_000, interval: 10 };
-
-type TileHandler = (response: ServerResponse, tile: TileAddress, requestIndex: number) => unknown;
-
-export function sendTile(response: ServerResponse, tile: TileAddress): void {
-  response.end(createTestTileImage(tile));
-}
-
-/** A loopback server for the current test. Assign `handleTile` to change its behavior. */
-async function startScriptedTileServer() {
-  const script = { requestedPaths: [] as string[], handleTile: sendTile as TileHandler };
-  const server = createServer(({ url = '' }, response) => {
-    const [z = 0, x = 0, y = 0] = url.split('/').slice(-3).map(Number);
-    script.handleTile(response, { z, x, y }, script.requestedPaths.push(url) - 1);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return Object.assign(script, { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` });
-}
 
 export async function startPackTestApp(options: TestAppOptions = {}) {
   const server = await startScriptedTileServer();

@@ -1,4 +1,4 @@
-import { interpolateSeries } from '@tarnway/core/track/series';
+import { interpolateSeries } from '@tarnway/core/track/series-lookup';
 import type { SeriesPoint } from '@tarnway/core/track/types';
 import { scaleLinear } from 'd3-scale';
 import { memo, useMemo } from 'react';

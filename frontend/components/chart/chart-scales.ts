@@ -1,4 +1,4 @@
-import { computeValueRange } from '@tarnway/core/track/series';
+import { computeValueRange } from '@tarnway/core/track/series-lookup';
 import type { SeriesPoint } from '@tarnway/core/track/types';
 import { scaleLinear } from 'd3-scale';
 import { formatNumber } from '../../i18n/formatter';

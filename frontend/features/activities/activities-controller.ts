@@ -18,7 +18,7 @@ import { createActivityReader } from './activity-reader';
 import { createSummaryWriter } from './activity-summaries';
 import type { ActivityLabel, ImportedActivity } from './types';
 
-function normalizeName(name: string): string {
+function requireName(name: string): string {
   const trimmedName = name.trim().slice(0, MAX_NAME_LENGTH);
   if (trimmedName === '') throw new UserError(t('common.nameRequired'));
   return trimmedName;
@@ -64,7 +64,7 @@ export async function createActivitiesController({ database, services, toasts }:
   /** If it rejects, the recording is still unfinished, with every point. */
   async function finishRecording(activityId: string, { name, type }: ActivityLabel): Promise<void> {
     const activity = await requireUnfinishedRow(activityId);
-    await summaryWriter.summarizeActivity(activity, { name: normalizeName(name), type, state: 'saved' });
+    await summaryWriter.summarizeActivity(activity, { name: requireName(name), type, state: 'saved' });
     incrementRevision();
   }
 
@@ -78,7 +78,7 @@ export async function createActivitiesController({ database, services, toasts }:
     try {
       await stageImportedActivity(
         repositories,
-        { ...activity, id, name: normalizeName(activity.name) },
+        { ...activity, id, name: requireName(activity.name) },
         async (fraction) => {
           await services.clock.yieldToEventLoop();
           await onProgress?.(fraction);
@@ -153,7 +153,7 @@ export async function createActivitiesController({ database, services, toasts }:
     discardStagedActivities: purgeHiddenActivities,
     importActivity,
     renameActivity: async (activityId: string, name: string) =>
-      updateActivity(activityId, 'saved', { name: normalizeName(name) }),
+      updateActivity(activityId, 'saved', { name: requireName(name) }),
     changeActivityType: (activityId: string, type: ActivityType) => updateActivity(activityId, 'saved', { type }),
     deleteActivity,
     trimActivity,

@@ -4,11 +4,11 @@ import {
   listTilePaths,
   ORIGIN_TILE,
   queueTestPack,
-  sendTile,
   startPackTestApp,
   waitForPackResult,
   waitUntil,
 } from '../../../dev/testing/pack-test-app';
+import { sendTile } from '../../../dev/testing/scripted-tile-server';
 import { createTestTileImage } from '../../../dev/testing/test-tile-image';
 import { TEST_START_TIME_MS } from '../../../dev/testing/test-time';
 import { describe, expect, it, vi } from 'vitest';

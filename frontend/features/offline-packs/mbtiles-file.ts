@@ -1,4 +1,4 @@
-import { convertHtmlToText } from '@tarnway/core/tiles/attribution';
+import { convertAttributionToText } from '@tarnway/core/tiles/attribution';
 import { MAX_PACK_TILE_COUNT } from '@tarnway/core/tiles/pack';
 import { MAX_NAME_LENGTH } from '@tarnway/core/text/name';
 import { detectTileFormat, MAX_TILE_BYTE_COUNT } from '@tarnway/core/tiles/tile-image';
@@ -56,7 +56,7 @@ export async function openMbtilesFile(reader: MbtilesReader, file: PickedFile) {
       name,
     ]);
     const value = String(row?.[0] ?? '');
-    return (name === 'attribution' ? convertHtmlToText(value) : value).trim().slice(0, MAX_NAME_LENGTH);
+    return (name === 'attribution' ? convertAttributionToText(value) : value).trim().slice(0, MAX_NAME_LENGTH);
   }
 
   /** Resolves to at least one range. */

@@ -5,12 +5,12 @@ import {
   getPack,
   listTilePaths,
   queueTestPack,
-  sendTile,
   startPackTestApp,
   waitForPackResult,
   waitUntil,
 } from '../../../dev/testing/pack-test-app';
 import { describe, expect, it, vi } from 'vitest';
+import { sendTile } from '../../../dev/testing/scripted-tile-server';
 import { DOWNLOAD_CONCURRENCY } from './download-pack';
 import { getTilePath } from './pack-tile-source';
 

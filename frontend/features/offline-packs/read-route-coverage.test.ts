@@ -3,10 +3,10 @@ import {
   downloadTestPack,
   getTileCenter,
   ORIGIN_TILE,
-  sendTile,
   setEntitlement,
   startPackTestApp,
 } from '../../../dev/testing/pack-test-app';
+import { sendTile } from '../../../dev/testing/scripted-tile-server';
 import type { TestApp } from '../../../dev/testing/test-app';
 import { expect, it } from 'vitest';
 

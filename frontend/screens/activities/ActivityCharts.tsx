@@ -1,5 +1,5 @@
 import { clampNumber } from '@tarnway/core/math/number';
-import { computeValueRange, interpolateSeries } from '@tarnway/core/track/series';
+import { computeValueRange, interpolateSeries } from '@tarnway/core/track/series-lookup';
 import type { SeriesName } from '@tarnway/core/track/summary-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

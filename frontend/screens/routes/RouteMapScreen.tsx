@@ -2,7 +2,7 @@ import type { MapCamera } from '@tarnway/core/map/camera';
 import { buildOutlineIndex } from '@tarnway/core/route/outline';
 import { getRoutePosition } from '@tarnway/core/route/segment-index';
 import type { RouteOverview } from '@tarnway/core/route/types';
-import { interpolateSeries } from '@tarnway/core/track/series';
+import { interpolateSeries } from '@tarnway/core/track/series-lookup';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { estimateCyclingTimeS, estimateHikingTimeS } from '@tarnway/core/route/measure-route';
+import { estimateCyclingTimeS, estimateHikingTimeS } from '@tarnway/core/route/time-estimate';
 import type { RouteSummary } from '@tarnway/core/route/types';
 import { t } from 'i18next';
 import { Grid } from '../../components/Grid';
