@@ -53,7 +53,6 @@ const routeSummarySchema = z.object({
 
   geometry: z.array(z.tuple([lonSchema, latSchema, z.number().optional()])).min(2),
 });
-export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
 /** `geometry` is simplified. `distanceM` is from `near` to the nearest part of the route. */
 const routeResultSchema = routeSummarySchema.extend({ distanceM: z.number() });
