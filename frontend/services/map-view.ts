@@ -68,6 +68,8 @@ export interface MapViewHandle {
 export interface MapViewProps extends Required<MapOverlay> {
   ref?: Ref<MapViewHandle>;
   size: MapSize;
+  /** The height that other views cover at the bottom. Google's and Apple's terms require their logo to stay visible. */
+  bottomInset: number;
   initialCamera: MapCamera;
   /** Bottom first, above the blank grid that the map draws itself. */
   tileLayers: readonly TileLayer[];

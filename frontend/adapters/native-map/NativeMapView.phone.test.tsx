@@ -54,6 +54,7 @@ function renderMap(initialProps = {}) {
     ref: createRef(),
     size: { width: 256, height: 512 },
     initialCamera: { center: { lat: 46, lon: 8 }, zoom: 10 },
+    bottomInset: 0,
     isInteractive: true,
     onCameraChange: jest.fn(),
     ...{ tileLayers: [], polygons: [], lines: [], markers: [], ...initialProps },
@@ -137,6 +138,13 @@ describe('lines and markers', () => {
     expect(mapLog.renderCount).toBe(0);
   });
 
+  it('puts a pressable marker above a decorative one', () => {
+    renderReadyMap({ markers: [{ ...ARROW, id: 'waypoint', onPress() {} }, ARROW] });
+
+    const [waypoint, arrow] = listProps('Marker');
+    expect(waypoint.zIndex).toBeGreaterThan(arrow.zIndex);
+  });
+
   it('rotates a marker natively on Android, and its content against the heading on iOS', () => {
     renderReadyMap({ markers: [ARROW] }).moveCamera({ headingDeg: 30 });
 
@@ -145,12 +153,24 @@ describe('lines and markers', () => {
   });
 });
 
+it('raises the logo above bottomInset without moving the center', () => {
+  renderReadyMap({ bottomInset: 100 });
+
+  expect(getMapProps()).toMatchObject(
+    isAndroid
+      ? { mapPadding: { top: 100, bottom: 100 } }
+      : { appleLogoInsets: { bottom: 100 }, legalLabelInsets: { bottom: 100 } },
+  );
+});
+
 describe('camera', () => {
-  it('sets a zoom as a region', () => {
+  it('sets a zoom as a camera on Android, and as a region on iOS', () => {
     renderReadyMap().moveCamera({ center: { lat: 47, lon: 9 }, zoom: 11 });
 
     expect(mapLog.commands).toMatchObject([
-      ['animateToRegion', { latitude: 47, longitude: 9, longitudeDelta: ZOOM_10_SPAN_DEG / 2 }, 0],
+      isAndroid
+        ? ['setCamera', { center: { latitude: 47, longitude: 9 }, zoom: 11, heading: 0 }]
+        : ['animateToRegion', { latitude: 47, longitude: 9, longitudeDelta: ZOOM_10_SPAN_DEG / 2 }, 0],
     ]);
   });
 
@@ -168,7 +188,8 @@ describe('camera', () => {
 
     fireMapEvent('mapReady');
 
-    expect(mapLog.commands).toMatchObject([['animateToRegion', { latitude: 47, longitude: 9 }, 0]]);
+    const center = { latitude: 47, longitude: 9 };
+    expect(mapLog.commands).toMatchObject([isAndroid ? ['setCamera', { center }] : ['animateToRegion', center, 0]]);
   });
 
   it.each([

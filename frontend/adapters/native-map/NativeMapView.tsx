@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM } from '@tarnway/core/map/camera';
+import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@tarnway/core/map/camera';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent, type MapViewProps as LibraryProps, type Region } from 'react-native-maps';
 import type { CameraMove, MapViewProps } from '../../services/map-view';
+import { getLogoProps } from './logo-placement';
 import { NativeLayers } from './native-layers';
 import { convertCameraToRegion, convertRegionToCamera, fromLatLng, toLatLng } from './region';
 
@@ -27,6 +28,7 @@ const FIXED_PROPS: LibraryProps = {
 export function NativeMapView({
   ref,
   size,
+  bottomInset,
   initialCamera,
   isInteractive,
   onCameraChange,
@@ -42,6 +44,13 @@ export function NativeMapView({
   const cameraRef = useRef({ ...initialCamera, headingDeg: 0 });
   const [headingDeg, setHeadingDeg] = useState(0);
   const getReadyMap = () => (mapRef.current === readyMapRef.current ? mapRef.current : null);
+  const logoProps = getLogoProps(bottomInset, size.height);
+
+  /** Android gets a camera, because fitting a region throws while a resize has not yet reached Google's view. */
+  function setNorthUpCamera({ center, zoom }: MapCamera): void {
+    if (Platform.OS === 'android') getReadyMap()?.setCamera({ center: toLatLng(center), zoom, heading: 0 });
+    else getReadyMap()?.animateToRegion(convertCameraToRegion({ center, zoom }, size), 0);
+  }
 
   function moveCamera(move: CameraMove): void {
     const camera = { ...cameraRef.current, ...move, ...(move.zoom !== undefined && { headingDeg: 0 }) };
@@ -54,7 +63,7 @@ export function NativeMapView({
       );
     } else {
       // Not animated, because the next move would stop the animation at an intermediate zoom.
-      getReadyMap()?.animateToRegion(convertCameraToRegion(camera, size), 0);
+      setNorthUpCamera(camera);
     }
   }
 
@@ -63,14 +72,16 @@ export function NativeMapView({
   function handleMapReady(): void {
     readyMapRef.current = mapRef.current;
     const { center, zoom } = cameraRef.current;
-    mapRef.current?.animateToRegion(convertCameraToRegion({ center, zoom }, size), 0);
+    setNorthUpCamera({ center, zoom });
     if (headingDeg !== 0) mapRef.current?.setCamera({ heading: headingDeg });
     onCameraChange({ center, zoom });
   }
 
   function handleRegionChangeComplete(region: Region): void {
     if (!getReadyMap()) return;
-    const camera = convertRegionToCamera(region, size, headingDeg);
+    // `region` excludes the padding.
+    const height = size.height - 2 * (logoProps.mapPadding?.bottom ?? 0);
+    const camera = convertRegionToCamera(region, { width: size.width, height }, headingDeg);
     cameraRef.current = { ...cameraRef.current, ...camera };
     onCameraChange(camera);
   }
@@ -84,6 +95,7 @@ export function NativeMapView({
   return (
     <MapView
       {...FIXED_PROPS}
+      {...logoProps}
       ref={mapRef}
       initialRegion={convertCameraToRegion(cameraRef.current, size)}
       scrollEnabled={isInteractive}

@@ -96,6 +96,12 @@ const NativeLine = memo(function NativeLine(line: MapLine & { index: number }) {
   );
 });
 
+/** The top marker takes a tap even on its transparent parts, so pressable markers lie above decorative ones. */
+function getMarkerZIndex({ isOnTop, onPress }: MapMarker): number {
+  if (isOnTop) return 2;
+  return onPress ? 1 : 0;
+}
+
 interface NativeMarkerProps {
   marker: MapMarker;
   /** The rotation of the marker on the screen. */
@@ -104,7 +110,7 @@ interface NativeMarkerProps {
 
 /** Android rasterizes the content and rotates the bitmap. Apple Maps ignores `rotation`, so there the content rotates. */
 const NativeMarker = memo(function NativeMarker({ marker, screenRotationDeg }: NativeMarkerProps) {
-  const { position, size, rotationDeg, isOnTop, label, content, onPress } = marker;
+  const { position, size, rotationDeg, label, content, onPress } = marker;
   const sizeStyle = { width: size, height: size };
   return (
     <Marker
@@ -113,7 +119,7 @@ const NativeMarker = memo(function NativeMarker({ marker, screenRotationDeg }: N
       flat={rotationDeg !== undefined}
       rotation={rotationDeg}
       // Android reads it only when the marker is created, so it cannot be an index in the list.
-      zIndex={isOnTop ? 1 : 0}
+      zIndex={getMarkerZIndex(marker)}
       accessibilityLabel={label}
       stopPropagation
       onPress={() => onPress?.()}

@@ -3,6 +3,7 @@ import { computeCameraBounds, fitCamera, type MapCamera, type MapSize } from '@t
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTileLayers } from '../../hooks/useTileLayers';
 import type { MapOverlay, MapViewHandle, MapViewport, MapViewProps } from '../../services/map-view';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/tokens';
@@ -14,6 +15,7 @@ import { usePositionOverlay } from './usePositionOverlay';
 
 /** The margin around framed bounds, as a fraction of the map's shorter side. */
 const FIT_PADDING_RATIO = 0.14;
+const MIN_FREE_HEIGHT = 64;
 
 export interface MapCanvasProps extends Pick<MapViewProps, 'ref' | 'onUserPan' | 'onPress' | 'onLongPress'> {
   /** Frames this box, again whenever its values or the map's size change. Takes precedence over `initialCamera`. */
@@ -30,6 +32,8 @@ export interface MapCanvasProps extends Pick<MapViewProps, 'ref' | 'onUserPan' |
   isFullScreen?: boolean;
   /** The height that controls cover at the top of a full-screen map. The camera centers on the area below them. */
   topInset?: number;
+  /** The width that `fitBounds` leaves for controls on each side. */
+  sideInset?: number;
   /** Draws the user's position, with heading and accuracy. */
   hasPosition?: boolean;
   hasScaleBar?: boolean;
@@ -59,7 +63,8 @@ export function MapCanvas({
   sourceId,
   isInteractive = true,
   isFullScreen,
-  topInset = 0,
+  topInset: requestedTopInset = 0,
+  sideInset = 0,
   hasPosition,
   hasScaleBar,
   onViewportChange,
@@ -67,10 +72,12 @@ export function MapCanvas({
 }: MapCanvasProps & { size: MapSize }) {
   const { services, mapViewport } = useRuntime();
   const mapRef = useRef<MapViewHandle>(null);
+  const [footerSize, handleFooterLayout] = useLayoutSize();
   const { width, height } = size;
-  const freeHeight = height - topInset;
+  const topInset = Math.max(0, Math.min(requestedTopInset, height - MIN_FREE_HEIGHT));
+  const freeSize = { width: width - 2 * sideInset, height: height - topInset };
   const fittedCamera =
-    fitBounds && fitCamera(fitBounds, { width, height: freeHeight }, FIT_PADDING_RATIO * Math.min(width, freeHeight));
+    fitBounds && fitCamera(fitBounds, freeSize, FIT_PADDING_RATIO * Math.min(freeSize.width, freeSize.height));
   const [firstCamera] = useState(fittedCamera ?? initialCamera ?? mapViewport.store.getState().camera);
   const [camera, setCamera] = useState(firstCamera);
   const viewport = useMemo(
@@ -100,6 +107,7 @@ export function MapCanvas({
           <MapView
             ref={mapRef}
             size={canvasSize}
+            bottomInset={topInset + overflow + spacing.sm + footerSize.height}
             initialCamera={firstCamera}
             tileLayers={tileLayers}
             polygons={overlays.flatMap((overlay) => overlay.polygons ?? [])}
@@ -114,7 +122,12 @@ export function MapCanvas({
         )}
       </View>
       {isMapAvailable && (
-        <Column gap="xs" align="flex-start" style={[styles.footer, isFullScreen && styles.fullScreenFooter]}>
+        <Column
+          gap="xs"
+          align="flex-start"
+          onLayout={handleFooterLayout}
+          style={[styles.footer, isFullScreen && styles.fullScreenFooter]}
+        >
           {hasScaleBar && <ScaleBar camera={camera} />}
           <Attribution sources={tileLayers} />
         </Column>

@@ -4,8 +4,9 @@ import { mapChromeColors } from '../../styles/map-chrome-colors';
 import { mapColors } from '../../styles/theme';
 
 export const POSITION_SYMBOL_SIZE = 112;
+export const POSITION_DOT_SIZE = 28;
 
-/** The position dot, with an optional heading cone that points up. */
+/** The halo around the position dot, with an optional heading cone that points up. */
 export const PositionSymbol = memo(function PositionSymbol({ color, hasCone }: { color: string; hasCone: boolean }) {
   const gradientId = useId();
   return (
@@ -18,6 +19,13 @@ export const PositionSymbol = memo(function PositionSymbol({ color, hasCone }: {
       </Defs>
       {hasCone && <Path d="M-6 0-28-48A56 56 0 0 1 28-48L6 0Z" fill={`url(#${gradientId})`} />}
       <Circle r={20} fill={color} opacity={0.14} />
+    </Svg>
+  );
+});
+
+export const PositionDot = memo(function PositionDot({ color }: { color: string }) {
+  return (
+    <Svg width={POSITION_DOT_SIZE} height={POSITION_DOT_SIZE} viewBox="-14 -14 28 28">
       <Circle cy={1.5} r={12.5} fill={mapChromeColors.markerShadow} />
       <Circle r={10} fill={color} stroke={mapColors.casing} strokeWidth={3} />
     </Svg>

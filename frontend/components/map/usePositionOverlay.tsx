@@ -11,7 +11,7 @@ import type { MapMarker, MapPolygon } from '../../services/map-view';
 import { useTranslation } from 'react-i18next';
 import { mapChromeColors } from '../../styles/map-chrome-colors';
 import { mapColors } from '../../styles/theme';
-import { POSITION_SYMBOL_SIZE, PositionSymbol } from './PositionSymbol';
+import { POSITION_DOT_SIZE, POSITION_SYMBOL_SIZE, PositionDot, PositionSymbol } from './PositionSymbol';
 
 const CIRCLE_VERTEX_COUNT = 36;
 
@@ -43,14 +43,21 @@ export function usePositionOverlay(): { polygons: MapPolygon[]; markers: MapMark
   const headingDeg = isMoving ? courseDeg : (compassHeadingDeg ?? courseDeg);
   const hasCone = isCurrent && headingDeg !== null;
   const color = isCurrent ? mapColors.position : mapColors.stale;
-  const marker: MapMarker = {
+  const symbolMarker: MapMarker = {
     id: `position:${color}:${hasCone}`,
     position: fix,
     size: POSITION_SYMBOL_SIZE,
     rotationDeg: headingDeg ?? 0,
-    isOnTop: true,
     label: t(isCurrent ? 'map.position' : 'map.stalePosition'),
     content: <PositionSymbol color={color} hasCone={hasCone} />,
   };
-  return { polygons, markers: [marker] };
+  // Only the dot is on top, because the large symbol would take the taps on nearby waypoints.
+  const dotMarker: MapMarker = {
+    id: `position-dot:${color}`,
+    position: fix,
+    size: POSITION_DOT_SIZE,
+    isOnTop: true,
+    content: <PositionDot color={color} />,
+  };
+  return { polygons, markers: [symbolMarker, dotMarker] };
 }
