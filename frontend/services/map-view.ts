@@ -3,8 +3,6 @@ import type { MapCamera, MapSize } from '@tarnway/core/map/camera';
 import type { ReactNode, Ref } from 'react';
 import type { TileLayer } from './tile-source';
 
-export type { MapCamera };
-
 export interface MapViewport extends MapCamera {
   bounds: BoundingBox;
 }
