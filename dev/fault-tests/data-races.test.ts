@@ -42,6 +42,14 @@ it('leaves no file of a route export that a wipe interrupts', async () => {
   expect(fileStorage.listAllPaths()).toEqual([]);
 });
 
+it('shares no file in which two exports are mixed', async () => {
+  const { runtime, fileStorage } = await startFilledApp();
+  const [{ id }] = await runtime.activities.listActivities();
+  await Promise.allSettled([runtime.activities.exportActivity(id), runtime.activities.exportActivity(id)]);
+  await runtime.activities.exportActivity(id);
+  expect(new Set(fileStorage.sharedFiles.map(({ bytes }) => String(bytes))).size).toBe(1);
+});
+
 it('leaves no search result that was being saved when the wipe started', async () => {
   const { routeSearch, routes, userData } = (await startConnectedApp()).runtime;
   const [{ id }] = await routeSearch.searchRoutes(toPosition([0, 0]), null);

@@ -1,5 +1,7 @@
 import { buildFileName } from '@tarnway/core/text/file-name';
+import { t } from 'i18next';
 import type { FileStorage, StoragePath } from '../../services/file-storage';
+import { UserError } from '../errors/user-error';
 
 export const EXPORT_DIRECTORY = 'cache/exports';
 
@@ -20,9 +22,14 @@ export async function shareExportFile(fileStorage: FileStorage, file: ExportFile
   const encoder = new TextEncoder();
   await fileStorage.deleteFile(path);
   try {
-    await file.writeContent((chunk) =>
-      fileStorage.appendToFile(path, typeof chunk === 'string' ? encoder.encode(chunk) : chunk),
-    );
+    let expectedByteCount = 0;
+    await file.writeContent((chunk) => {
+      const bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+      expectedByteCount += bytes.length;
+      return fileStorage.appendToFile(path, bytes);
+    });
+    // A wipe, or a second export with the same name, can have changed the file meanwhile.
+    if ((await fileStorage.getByteCount(path)) !== expectedByteCount) throw new UserError(t('userData.errors.changed'));
   } catch (error) {
     await fileStorage.deleteFile(path);
     throw error;
