@@ -33,8 +33,11 @@ test('the scale bar uses imperial units', async ({ phone }) => {
 
 test('a drag ends follow mode, and the recenter button resumes it', async ({ phone, panel }) => {
   await expectCenteredOn(phone, TRAILHEAD);
+  const initialCamera = await readCamera(phone);
   await dragMap(phone, { x: -80, y: 60 });
   await expect(getButton(phone, 'Center on my position')).toBeVisible();
+  // The map reports its camera only when the movement has ended.
+  await expect.poll(() => readCamera(phone)).not.toEqual(initialCamera);
   const draggedCamera = await readCamera(phone);
 
   await walkStraight(panel, 0, 10);
