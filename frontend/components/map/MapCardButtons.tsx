@@ -14,8 +14,8 @@ export function MapCardButtons({ onOpenMap, onOpenTerrain }: { onOpenMap(): void
     <>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onOpenMap} />
       <Column justify="space-between" style={styles.buttons}>
-        <RoundButton variant="floating" icon="expand-outline" label={t('routes.openMap')} onPress={onOpenMap} />
-        <RoundButton variant="floating" icon="cube-outline" label={t('routes.openTerrain')} onPress={onOpenTerrain} />
+        <RoundButton variant="floating" icon="expand-outline" label={t('map.openFullScreen')} onPress={onOpenMap} />
+        <RoundButton variant="floating" icon="cube-outline" label={t('map.openTerrain')} onPress={onOpenTerrain} />
       </Column>
     </>
   );

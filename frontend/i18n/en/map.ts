@@ -4,6 +4,8 @@ export const map = {
   tools: 'Tools',
   liveShare: 'Live share',
   terrain: '3D view',
+  openFullScreen: 'Open full-screen map',
+  openTerrain: 'View in 3D',
   recenter: 'Center on my position',
   enableCourseUp: 'Turn the map with my direction',
   enableNorthUp: 'Keep north up',

@@ -18,8 +18,6 @@ export const routes = {
   waypointUnit_other: 'waypoints',
   detailTitle: 'Route',
   missing: { title: 'This route is gone', message: 'It was deleted. Your other routes are in the Routes tab.' },
-  openMap: 'Open full-screen map',
-  openTerrain: 'View in 3D',
   statistics: {
     length: 'Length',
     ascent: 'Ascent',

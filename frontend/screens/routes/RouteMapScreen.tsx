@@ -47,7 +47,7 @@ function MapControls({ routeId }: { routeId: string }) {
       <RoundButton
         variant="floating"
         icon="cube-outline"
-        label={t('routes.openTerrain')}
+        label={t('map.openTerrain')}
         onPress={() => navigation.navigate('Terrain', { routeId })}
       />
     </Row>
