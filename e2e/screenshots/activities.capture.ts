@@ -40,6 +40,8 @@ test('activity list', async ({ phone }) => {
   await captureState(phone, 'activities', { isDense: true });
   await dragAcross(getActivityCard(phone, SAMPLE_TRAILS[2].name), 0.8, 0.3);
   await captureState(phone, 'activities-swiped');
+  await tapButton(phone, `Delete ${SAMPLE_TRAILS[2].name}`);
+  await captureState(phone, 'activities-deleted');
 });
 
 test('activity detail', async ({ phone }) => {
