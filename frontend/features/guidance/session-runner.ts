@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import { isAccurateFix } from '@tarnway/core/track/fix-accuracy';
 import type { Fix } from '@tarnway/core/track/types';
 import { createStore } from 'zustand/vanilla';
@@ -80,11 +81,11 @@ export function createSessionRunner(
     await warnOfSunset();
     const nowMs = clock.getNowMs();
     if (isSignalWatched()) signalWatchdog.restartTimeout(nowMs);
-    if (result.alerts.length > 0 || Math.abs(nowMs - savedAtMs) >= CHECKPOINT_INTERVAL_MS) await saveSession();
+    if (result.alerts.length > 0 || hasDurationElapsed(CHECKPOINT_INTERVAL_MS, savedAtMs, nowMs)) await saveSession();
   }
 
-  scheduler.addTask(function superviseGuidance(nowMs) {
-    if (session && Math.abs(nowMs - publishedAtMs) >= REFRESH_INTERVAL_MS) publishSession(session);
+  scheduler.addTask(function updateGuidance(nowMs) {
+    if (session && hasDurationElapsed(REFRESH_INTERVAL_MS, publishedAtMs, nowMs)) publishSession(session);
     signalWatchdog.checkSignal(nowMs, isSignalWatched());
   });
 

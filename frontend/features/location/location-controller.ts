@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import { createCourseTracker, UNKNOWN_COURSE } from '@tarnway/core/track/course-tracker';
 import { isAccurateFix } from '@tarnway/core/track/fix-accuracy';
 import type { Fix } from '@tarnway/core/track/types';
@@ -97,7 +98,8 @@ export async function createLocationController(context: FeatureContext) {
   });
   scheduler.addTask(async function checkLocationSignal(nowMs) {
     const state = store.getState();
-    const hasTimedOut = selectCurrentFix(state) !== null && Math.abs(nowMs - lastDeliveryAtMs) >= SIGNAL_TIMEOUT_MS;
+    const hasTimedOut =
+      selectCurrentFix(state) !== null && hasDurationElapsed(SIGNAL_TIMEOUT_MS, lastDeliveryAtMs, nowMs);
     if (hasTimedOut) store.setState({ signal: 'lost', isMoving: false });
     // The location switch in Android's quick settings changes without an app state event.
     if (hasTimedOut || (state.availability === 'servicesOff' && consumers.size > 0)) await pollAccess();

@@ -1,3 +1,4 @@
+import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { LocationRequest } from '../../services/location-provider';
@@ -42,7 +43,7 @@ export function createUpdateSwitch(
   }
 
   scheduler.addTask(async function retryLocationRequest(nowMs) {
-    if (failedAtMs !== null && Math.abs(nowMs - failedAtMs) >= RETRY_INTERVAL_MS) await syncUpdates();
+    if (failedAtMs !== null && hasDurationElapsed(RETRY_INTERVAL_MS, failedAtMs, nowMs)) await syncUpdates();
   });
 
   return { syncUpdates, restartUpdates };

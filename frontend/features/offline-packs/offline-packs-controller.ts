@@ -49,8 +49,6 @@ function buildQueuedPack(
   };
 }
 
-export type OfflinePacksController = Awaited<ReturnType<typeof createOfflinePacksController>>;
-
 export async function createOfflinePacksController(
   context: FeatureContext,
   { mapSources, routes }: OfflinePacksDependencies,

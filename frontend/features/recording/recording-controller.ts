@@ -34,13 +34,13 @@ export async function createRecordingController(featureContext: FeatureContext, 
     session.restorePause();
     if (activity.state !== 'recording') return;
     store.setState({ gap: { cause: 'interruption', startMs: activity.endedAtMs, endMs: services.clock.getNowMs() } });
-    cancelWatchdogOnceSeen();
+    cancelWatchdogIfPauseIsVisible();
   }
 
   /** After a start in the background, the watchdog notification is what tells the user about the interruption. */
-  function cancelWatchdogOnceSeen(): void {
-    const isSeen = deviceStore.getState().isForeground && store.getState().status === 'paused';
-    if (isSeen) alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+  function cancelWatchdogIfPauseIsVisible(): void {
+    const isPauseVisible = deviceStore.getState().isForeground && store.getState().status === 'paused';
+    if (isPauseVisible) alerts.cancelNotification(WATCHDOG_NOTIFICATION_ID);
   }
 
   /** Asks for location first. Resolves to whether a recording exists afterwards. */
@@ -119,7 +119,7 @@ export async function createRecordingController(featureContext: FeatureContext, 
   }
 
   await recoverRecording();
-  deviceStore.subscribe(cancelWatchdogOnceSeen);
+  deviceStore.subscribe(cancelWatchdogIfPauseIsVisible);
   scheduler.addTask(async function updateRecording() {
     await session?.runScheduledWork();
   });

@@ -29,8 +29,10 @@ export function classifySearchError(error: unknown): SearchProblem {
 }
 
 function throwSaveError(error: unknown): never {
-  const isGone = error instanceof BackendError && error.status === 404;
-  throw new UserError(t(isGone ? 'routeSearch.routeGone' : `routeSearch.problems.${classifySearchError(error)}.title`));
+  const isNotFound = error instanceof BackendError && error.status === 404;
+  throw new UserError(
+    t(isNotFound ? 'routeSearch.routeGone' : `routeSearch.problems.${classifySearchError(error)}.title`),
+  );
 }
 
 export async function createRouteSearchController(context: FeatureContext, { routes }: { routes: RoutesController }) {
