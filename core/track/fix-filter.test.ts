@@ -119,6 +119,15 @@ describe('distance', () => {
     expect(Math.abs(measureFixes(fixes).distanceM / 2800 - 1)).toBeLessThan(0.02);
   });
 
+  it('is within 2% through 50 m zigzags at 10 m/s without speedMps', () => {
+    let position = ORIGIN;
+    const fixes = generateFixes(200, 0, (timeS) => {
+      position = computeDestination(position, timeS % 10 < 5 ? 75 : -75, 10);
+      return { ...position, speedMps: null };
+    });
+    expect(Math.abs(measureFixes(fixes).distanceM / 2000 - 1)).toBeLessThan(0.02);
+  });
+
   it('catches up with a held position at the end of a segment', () => {
     expect(measureFixes(generateFixes(100, 0.1)).distanceM).toBeCloseTo(10, 0);
   });

@@ -13,6 +13,7 @@ const MIN_TRUSTED_SPEED_MPS = 0.6;
 const MIN_TRUSTED_FIX_COUNT = 3;
 /** Limits the measured travel, so that one stray fix does not switch the smoothing off. */
 const MAX_ACCELERATION_MPS2 = 2;
+const MIN_FAST_SPEED_MPS = 5;
 const NOISE_RADIUS_PER_ACCURACY = 3.2;
 const NOISE_RADIUS_RANGE_M = [17, 30] as const;
 /** As a fraction of the noise radius. A short baseline follows the speed through a hairpin. */
@@ -41,6 +42,8 @@ export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: numbe
   let reportedSpeedMps = firstFix.speedMps ?? 0;
   let trustedFixCount = reportedSpeedMps >= MIN_TRUSTED_SPEED_MPS ? MIN_TRUSTED_FIX_COUNT : 0;
   let travelSpeedMps = reportedSpeedMps;
+  let previousFix = firstFix;
+  let fastStepCount = 0;
 
   function measureSpeedMps(timeMs: number, baselineM: number): number {
     const origin = history.find((entry) => computeDistanceM(entry.center, center) > baselineM);
@@ -68,7 +71,15 @@ export function createMotionEstimator(firstFix: Fix): (fix: Fix, elapsedS: numbe
     trustedFixCount = reportedSpeedMps >= MIN_TRUSTED_SPEED_MPS ? trustedFixCount + 1 : 0;
     const trustedSpeedMps = trustedFixCount >= MIN_TRUSTED_FIX_COUNT ? reportedSpeedMps : 0;
     const speedMps = Math.max(measuredSpeedMps, trustedSpeedMps);
-    travelSpeedMps = Math.max(Math.min(speedMps, travelSpeedMps + MAX_ACCELERATION_MPS2 * elapsedS), trustedSpeedMps);
+    // The averaged position slows down in a hairpin, so a step that is too long to be noise counts directly.
+    const stepM = computeDistanceM(previousFix, fix);
+    const isFastStep = stepM > Math.max(2 * SPEED_BASELINE_PER_JITTER * jitterM, MIN_FAST_SPEED_MPS * elapsedS);
+    const targetSpeedMps = Math.max(speedMps, isMoving && isFastStep ? stepM / elapsedS : 0);
+    fastStepCount = isFastStep ? fastStepCount + 1 : 0;
+    const reachableSpeedMps =
+      fastStepCount >= MIN_TRUSTED_FIX_COUNT ? Infinity : travelSpeedMps + MAX_ACCELERATION_MPS2 * elapsedS;
+    travelSpeedMps = Math.max(Math.min(targetSpeedMps, reachableSpeedMps), trustedSpeedMps);
+    previousFix = fix;
     return { center, noiseRadiusM, jitterM, speedMps, travelM: travelSpeedMps * elapsedS };
   };
 }
