@@ -19,7 +19,7 @@ export function ChipGroup<Value>({
   const theme = useTheme();
   const isNarrow = useIsNarrowScreen();
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping>
+    <Row role="radiogroup" aria-label={label} gap={isNarrow ? 'xs' : 'sm'} isWrapping>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         const { foreground, surfaceStyle } = getButtonColors(theme, isSelected ? 'primary' : 'outlined', 'neutral');

@@ -63,7 +63,7 @@ export const common = {
     diskFull: 'Your phone’s storage is full. Free some space and try again.',
     loadTitle: 'Couldn’t load this',
     crashTitle: 'Something went wrong',
-    crashMessage: 'This screen stopped working. Your tracks are safe, and a recording in progress carries on.',
+    crashMessage: 'This screen stopped working. Your tracks are safe, and any recording continues.',
     startupTitle: 'Couldn’t open your data',
     startupMessage:
       'Nothing has been deleted. Free some storage or update Tarnway, then try again. Don’t uninstall the app: that would erase your tracks.',

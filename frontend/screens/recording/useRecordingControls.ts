@@ -12,7 +12,10 @@ export function usePauseButtonProps() {
   const { t } = useTranslation();
   const { recording } = useRuntime();
   const isPaused = useRecordingStatus() === 'paused';
-  const [onPress] = useAsyncAction(() => (isPaused ? recording.resumeRecording() : recording.pauseRecording()));
+  // Separate actions, so that a tap on Resume is not ignored while the pause is still being stored.
+  const [pauseRecording] = useAsyncAction(recording.pauseRecording);
+  const [resumeRecording] = useAsyncAction(recording.resumeRecording);
+  const onPress = isPaused ? resumeRecording : pauseRecording;
   return isPaused
     ? ({ icon: 'play', label: t('recording.actions.resume'), variant: 'primary', size: 'large', onPress } as const)
     : ({ icon: 'pause', label: t('recording.actions.pause'), variant: 'primary', size: 'large', onPress } as const);

@@ -12,3 +12,15 @@ test('a recording continues after a screen crashes', async ({ phone, panel }) =>
 
   await expect(getButton(phone, 'Pause')).toBeVisible();
 });
+
+test('Resume works while the pause is still being stored', async ({ phone, panel }) => {
+  await startRecording(phone);
+  await panel.advanceSeconds(10);
+  await panel.selectOption('Storage', 'Hanging database');
+  await tapButton(phone, 'Pause');
+
+  await tapButton(phone, 'Resume');
+  await panel.selectOption('Storage', 'Normal');
+
+  await expect(getButton(phone, 'Pause')).toBeVisible();
+});
