@@ -62,7 +62,7 @@ test.describe('while recording a walk at 2 m/s', () => {
     expect(await panel.countRows('track_points')).toBe(0);
   });
 
-  test('comes back paused after process death', async ({ page, phone, panel }) => {
+  test('is restored as paused after process death', async ({ page, phone, panel }) => {
     await advanceWithScreenOff(panel, 100);
     await restartApp(page);
 

@@ -1,6 +1,6 @@
 /**
  * Decides where along the route the user is when the route passes the same spot more than once. It is a Viterbi
- * search: each nearby pass is a hypothesis, which pays for jumps along the route and for movement against its
+ * search: each nearby pass is a hypothesis, with a cost for jumps along the route and for movement against its
  * direction. Costs are in meters.
  */
 import { normalizeSignedDeg } from '../geo/angle';
@@ -43,7 +43,7 @@ const BACKWARD_JUMP_WEIGHT = 1.3;
 const FIRST_JUMP_WEIGHT = 0.5;
 /** Two recordings of one path lie up to this far apart, so a smaller difference in offset is no evidence. */
 const OFFSET_TOLERANCE_M = 20;
-/** Low enough that direction wins when the user walks out along the line of the return leg. */
+/** Low enough that the direction cost dominates when the user walks out along the line of the return leg. */
 const EXCESS_OFFSET_WEIGHT = 0.5;
 /** Selects the nearest of equally good matches. It does not accumulate. */
 const TIE_BREAK_OFFSET_WEIGHT = 0.5;
@@ -67,7 +67,7 @@ export function createMatcherState(distanceAlongM: number): MatcherState {
   return { anchor: null, previousFix: null, hypotheses: [{ distanceAlongM, cost: 0, backwardM: 0, lostProgressM: 0 }] };
 }
 
-/** Logarithmic, so that steady evidence overturns even a distant hypothesis within about 100 m. */
+/** Logarithmic, so that steady evidence outweighs even a distant hypothesis within about 100 m. */
 function computeJumpCost(advanceM: number, movedM: number): number {
   const jumpM = Math.max(0, Math.abs(advanceM) - movedM * MAX_WINDING_RATIO - STEP_M);
   return JUMP_COST_SCALE_M * Math.log1p(jumpM / JUMP_COST_SCALE_M) * (advanceM < 0 ? BACKWARD_JUMP_WEIGHT : 1);
@@ -106,7 +106,7 @@ function toHypothesis({ distanceAlongM, backwardM, lostProgressM }: ProgressMatc
   return { distanceAlongM, cost, backwardM, lostProgressM };
 }
 
-/** Keeps `best`, and the cheapest match of each other pass. */
+/** Keeps `best`, and the lowest-cost match of each other pass. */
 function pruneHypotheses(best: ProgressMatch, matches: ProgressMatch[]): Hypothesis[] {
   const hypotheses = [toHypothesis(best, 0)];
   for (const match of matches.sort((first, second) => first.cost - second.cost)) {

@@ -48,7 +48,7 @@ function measureMaxErrorM(points) {
     follower.applyFix(addNoise(createFix(position, 0)));
     return Math.abs(follower.state.position.distanceAlongM - position.distanceAlongM);
   });
-  // The noise has single outliers of 150 m, which must be over with the next fix.
+  // The noise has single outliers of 150 m, whose effect must end at the next fix.
   return Math.max(...errorsM.slice(1).map((errorM, index) => Math.min(errorM, errorsM[index])));
 }
 

@@ -119,8 +119,8 @@ function findTarget(index: SegmentIndex, state: FollowerState, fix: Fix, nearest
   return gapEnd ? createTarget('gap', fix, gapEnd) : createTarget('rejoin', fix, nearest);
 }
 
-/** In a gap, the user strays only by getting farther from the next segment than the gap is long. */
-function isStraying(target: GuidanceTarget, lastPosition: LatLon, offRouteM: number): boolean {
+/** In a gap, true only if the distance to the next segment exceeds the length of the gap by `offRouteM`. */
+function canRepeatAlert(target: GuidanceTarget, lastPosition: LatLon, offRouteM: number): boolean {
   if (target.reason !== 'gap') return target.reason === 'rejoin';
   return target.distanceM > computeDistanceM(lastPosition, target.position) + offRouteM;
 }
@@ -144,7 +144,7 @@ export function followRoute(
   const { state: offRoute, alertType } = applyOffRouteRule(previous.offRoute, {
     timeMs: fix.timeMs,
     offsetRatio,
-    canRepeat: isStraying(target, state.position, offRouteM),
+    canRepeat: canRepeatAlert(target, state.position, offRouteM),
   });
   return {
     state: { ...state, offRoute },

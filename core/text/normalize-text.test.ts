@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { MAX_NAME_LENGTH } from './name';
-import { filterByName, normalizeName } from './normalize-text';
+import { normalizeName } from './normalize-text';
 
 describe('normalizeName', () => {
   it('collapses whitespace', () => {
@@ -10,12 +10,5 @@ describe('normalizeName', () => {
   it('does not cut a surrogate pair at the length limit', () => {
     const prefix = 'a'.repeat(MAX_NAME_LENGTH - 1);
     expect(normalizeName(`${prefix}🏔`)).toBe(prefix);
-  });
-});
-
-describe('filterByName', () => {
-  it('matches words in any order, case and accents', () => {
-    const items = [{ name: 'Höhenweg Nord' }, { name: 'Höhenweg Süd' }];
-    expect(filterByName(items, ' SUD hohen')).toEqual([items[1]]);
   });
 });

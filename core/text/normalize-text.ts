@@ -19,16 +19,3 @@ export function normalizeName(text: string): string {
 export function normalizeNote(text: string): string {
   return truncateText(text.replace(/\r\n?/g, '\n').trim().normalize(), MAX_NOTE_LENGTH);
 }
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Returns the items whose name contains every word of `query`, ignoring case and diacritics. */
-export function filterByName<Item extends { name: string }>(items: readonly Item[], query: string): Item[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return items.filter(({ name }) => words.every((word) => foldText(name).includes(word)));
-}

@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import { MAX_MERCATOR_LAT, projectMercator } from '../geo/mercator';
 import { METERS_PER_DEGREE } from '../geo/sphere';
-import type { Coordinate, LatLon } from '../geo/types';
+import type { LatLon, LineSegments } from '../geo/types';
 import { computeBoundingBox } from '../geo/bounding-box';
 import { expandBox } from './bounds';
 import { sampleLine } from './line-samples';
@@ -62,7 +62,7 @@ function computeParentRanges(childRanges: readonly TileRange[], z: number): Tile
 }
 
 /** The strip that extends at least `radiusM` to each side of `segments`. The gaps between segments are left out. */
-export function createCorridorArea(segments: readonly (readonly Coordinate[])[], radiusM: number): PackArea {
+export function createCorridorArea(segments: LineSegments, radiusM: number): PackArea {
   const coordinates = segments.flat();
   const spacingM =
     radiusM / (coordinates.length > MAX_FINE_COORDINATE_COUNT ? COARSE_SAMPLES_PER_RADIUS : SAMPLES_PER_RADIUS);

@@ -62,7 +62,7 @@ export function createFixFilter() {
 
   /** The point that ends a segment where the user is. It has the time of the last kept fix. */
   function getClosingFix(): SmoothedFix | null {
-    return smoother?.getCaughtUpOutput() ?? null;
+    return smoother?.getClosingOutput() ?? null;
   }
 
   return { filterFix, getClosingFix };

@@ -7,7 +7,7 @@ import { createPositionSmoother } from './position-smoother';
 import type { Fix } from './types';
 
 const RECENT_ELEVATION_TIME_S = 2;
-const MIN_CATCH_UP_M = 0.25;
+const MIN_LAG_M = 0.25;
 
 export interface SmoothedFix extends LatLon {
   ele: number | null;
@@ -42,12 +42,12 @@ export function createFixSmoother(firstFix: Fix) {
   }
 
   /** The last output without the lag of smoothing. Null if the lag is negligible. */
-  function getCaughtUpOutput(): SmoothedFix | null {
+  function getClosingOutput(): SmoothedFix | null {
     const { lat, lon } = motion?.speedMps === 0 ? motion.center : output.raw;
-    const caughtUp = { ...output, lat, lon, ele: recentEle };
+    const closingOutput = { ...output, lat, lon, ele: recentEle };
     const eleLagM = Math.abs((recentEle ?? 0) - (output.ele ?? 0));
-    return Math.max(computeDistanceM(output, caughtUp), eleLagM) >= MIN_CATCH_UP_M ? caughtUp : null;
+    return Math.max(computeDistanceM(output, closingOutput), eleLagM) >= MIN_LAG_M ? closingOutput : null;
   }
 
-  return { addFix, getOutput: () => output, getCaughtUpOutput };
+  return { addFix, getOutput: () => output, getClosingOutput };
 }

@@ -2,6 +2,7 @@ import { createGpxTrackWriter } from '@tarnway/core/formats/gpx-writer';
 import type { FilePoint } from '@tarnway/core/formats/types';
 import { computeDestination } from '@tarnway/core/geo/sphere';
 import type { LatLon } from '@tarnway/core/geo/types';
+import type { ActivityType } from '@tarnway/core/track/types';
 
 const START_POSITION: LatLon = { lat: 46.56, lon: 8.34 };
 const START_TIME_MS = Date.UTC(2024, 6, 1, 6);
@@ -25,7 +26,11 @@ export function generateTrackPoints(pointCount: number): FilePoint[] {
   });
 }
 
-export function formatTrackGpx(points: readonly FilePoint[], name = 'Generated track'): string {
-  const writer = createGpxTrackWriter({ name, activityType: 'run' });
+export function formatTrackGpx(
+  points: readonly FilePoint[],
+  name = 'Generated track',
+  activityType: ActivityType = 'run',
+): string {
+  const writer = createGpxTrackWriter({ name, activityType });
   return writer.header + writer.formatPoints(points) + writer.footer;
 }

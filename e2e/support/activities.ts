@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Locator } from '@playwright/test';
-import { createGpxTrackWriter } from '../../core/formats/gpx-writer';
 import type { FilePoint } from '../../core/formats/types';
 import type { ActivityType } from '../../core/track/types';
+import { formatTrackGpx } from '../../dev/testing/generate-track';
 import { getButton, openTab, tapButton } from './phone';
 import { pickFile } from './routes';
 
@@ -14,10 +14,7 @@ interface ActivityFixture {
 
 /** Starts on any tab, and imports one GPX file that has a track for each activity. */
 export async function importActivities(phone: Locator, activities: ActivityFixture[]) {
-  const documents = activities.map(({ name, type, points }) => {
-    const writer = createGpxTrackWriter({ name, activityType: type });
-    return writer.header + writer.formatPoints(points) + writer.footer;
-  });
+  const documents = activities.map(({ name, type, points }) => formatTrackGpx(points, name, type));
   await openTab(phone, 'Routes');
   await pickFile(phone, 'Import', 'activities.gpx', documents.join('').replace(/<\/gpx>.*?<trk>/gs, '<trk>'));
   await phone.getByRole('radio', { name: 'Past activity' }).click();

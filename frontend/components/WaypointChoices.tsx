@@ -2,7 +2,7 @@ import { formatDecimalPosition } from '@tarnway/core/geo/format-degrees';
 import { computeDistanceM } from '@tarnway/core/geo/sphere';
 import type { LatLon } from '@tarnway/core/geo/types';
 import type { Waypoint } from '@tarnway/core/route/types';
-import { filterByName } from '@tarnway/core/text/normalize-text';
+import { filterByName } from '@tarnway/core/text/filter-by-name';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../contexts/RuntimeContext';

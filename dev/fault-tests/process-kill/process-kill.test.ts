@@ -127,9 +127,9 @@ describe.concurrent('SIGKILL', { timeout: scaleRunCount(600_000) }, () => {
     let committedCount = 0;
     for (const killPoint of generateKillPoints(stepCount, KILLS_PER_OPERATION, 1)) {
       const { state } = await runOperation(killPoint);
-      const isWhole = isDeepStrictEqual(state, finalState);
-      expect(isWhole || isDeepStrictEqual(state, initialState), JSON.stringify(killPoint)).toBe(true);
-      if (isWhole) committedCount++;
+      const isCommitted = isDeepStrictEqual(state, finalState);
+      expect(isCommitted || isDeepStrictEqual(state, initialState), JSON.stringify(killPoint)).toBe(true);
+      if (isCommitted) committedCount++;
     }
     template.closeDatabase();
     await annotate(`${stepCount} steps: ${committedCount} whole, ${KILLS_PER_OPERATION - committedCount} not at all`);

@@ -38,7 +38,7 @@ export function createSensorScanner({ services: { bluetoothClient, clock }, devi
     store.setState({ phase: 'failed' });
   }
 
-  async function synchronizeNativeScan(): Promise<void> {
+  async function syncNativeScan(): Promise<void> {
     if (store.getState().phase !== 'idle') store.setState({ bluetoothState: await bluetoothClient.getState() });
     const hasTimedOut = scanStartMs !== null && hasDurationElapsed(SCAN_DURATION_MS, scanStartMs, clock.getNowMs());
     if (hasTimedOut && store.getState().phase === 'scanning') store.setState({ phase: 'finished' });
@@ -55,7 +55,7 @@ export function createSensorScanner({ services: { bluetoothClient, clock }, devi
   }
 
   function updateScan(): Promise<void> {
-    return enqueueUpdate(synchronizeNativeScan).catch(reportFailure);
+    return enqueueUpdate(syncNativeScan).catch(reportFailure);
   }
 
   /** Asks for the permission, then scans for 30 s from the moment that Bluetooth is usable. */

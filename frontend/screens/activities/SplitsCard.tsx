@@ -67,8 +67,8 @@ export const SplitsCard = memo(function SplitsCard({ activity }: { activity: Act
   const hiddenCount = splits.length - rowCount;
 
   function renderSplit(split: Split, splitIndex: number) {
-    const isWhole = split.distanceM >= Math.floor(SPLIT_LENGTHS_M[units]);
-    const number = isWhole ? String(splitIndex + 1) : formatNumber(split.distanceM / SPLIT_LENGTHS_M[units], 2);
+    const isFullLength = split.distanceM >= Math.floor(SPLIT_LENGTHS_M[units]);
+    const number = isFullLength ? String(splitIndex + 1) : formatNumber(split.distanceM / SPLIT_LENGTHS_M[units], 2);
     const speed = isRide ? formatSpeed(split.avgSpeed) : formatPace(split.avgSpeed);
     const climb = `+${formatShortLength(split.ascentM).text}`;
     const hr = hasHeartRate ? formatQuantity(split.avgHr, t('common.units.bpm')) : null;

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { RouteListItem } from '@tarnway/core/route/types';
-import { filterByName } from '@tarnway/core/text/normalize-text';
+import { filterByName } from '@tarnway/core/text/filter-by-name';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { formatDecimalPosition } from '@tarnway/core/geo/format-degrees';
 import type { RouteListItem, Waypoint } from '@tarnway/core/route/types';
-import { filterByName } from '@tarnway/core/text/normalize-text';
+import { filterByName } from '@tarnway/core/text/filter-by-name';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
