@@ -2,28 +2,30 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState } from 'react';
 import { useAppNavigation } from './useAppNavigation';
 
-/** Holds back any navigation that would remove the screen while `hasChanges` is true, until the user decides. */
+export type DiscardGuard = ReturnType<typeof useDiscardGuard>;
+
+/** Blocks any navigation that would remove the screen while `hasChanges` is true, until the user decides. */
 export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useAppNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  const isReleasedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isRemovalAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isReleasedRef.current) navigation.dispatch(action);
-    else setHeldAction(action);
+    if (isRemovalAllowedRef.current) navigation.dispatch(action);
+    else setBlockedAction(action);
   });
 
   return {
-    isConfirming: heldAction !== null,
-    keepEditing: () => setHeldAction(null),
+    isConfirming: blockedAction !== null,
+    keepEditing: () => setBlockedAction(null),
     discardChanges() {
-      isReleasedRef.current = true;
-      setHeldAction(null);
-      if (heldAction) navigation.dispatch(heldAction);
+      isRemovalAllowedRef.current = true;
+      setBlockedAction(null);
+      if (blockedAction) navigation.dispatch(blockedAction);
     },
-    /** Goes back without a question, after the changes are saved. */
+    /** Goes back without confirmation, after the changes are saved. */
     closeScreen() {
-      isReleasedRef.current = true;
+      isRemovalAllowedRef.current = true;
       navigation.goBack();
     },
   };

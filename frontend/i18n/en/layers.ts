@@ -48,8 +48,6 @@ export const layers = {
     discard: {
       title: 'Discard this source?',
       message: 'It hasn’t been added yet.',
-      cancel: 'Keep editing',
-      confirm: 'Discard',
     },
     remove: 'Remove source',
     removeTitle: 'Remove this source?',

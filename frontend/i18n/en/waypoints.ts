@@ -31,7 +31,5 @@ export const waypoints = {
   discard: {
     title: 'Discard changes?',
     message: 'This waypoint has changes that aren’t saved.',
-    cancel: 'Keep editing',
-    confirm: 'Discard',
   },
 } as const;

@@ -28,7 +28,7 @@ const MIN_TOLERANCE_M = 1;
 /** With more charts, their selector has room only for short names. */
 const MAX_FULL_NAME_COUNT = 3;
 
-/** The summary's coarse line at once, then one that holds up when the user zooms in. */
+/** The summary's coarse line at once, then a detailed one for higher zooms. */
 function useDetailedSegments({ id, statistics, summary }: ActivityDetail) {
   const { activities } = useRuntime();
   const toleranceM = Math.max(MIN_TOLERANCE_M, statistics.distanceM * TOLERANCE_RATIO);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
-import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { InsetList } from '../../components/InsetList';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -121,15 +121,10 @@ export function CustomMapSourceScreen() {
         </InsetList>
       </Card>
       <SourcePreviewCard preview={preview} />
-      <Dialog
-        isOpen={guard.isConfirming}
-        icon="trash"
-        tone="danger"
+      <DiscardChangesDialog
+        guard={guard}
         title={t('layers.custom.discard.title')}
         message={t('layers.custom.discard.message')}
-        cancelLabel={t('layers.custom.discard.cancel')}
-        confirmButton={{ label: t('layers.custom.discard.confirm'), onPress: guard.discardChanges }}
-        onClose={guard.keepEditing}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { WAYPOINT_ICONS } from '../../components/waypoint-icons';
@@ -106,15 +106,10 @@ export function WaypointForm({ waypointId, initialDraft }: WaypointFormProps) {
         onRouteChange={(value) => updateDraft({ routeId: value })}
         onDelete={guard.closeScreen}
       />
-      <Dialog
-        isOpen={guard.isConfirming}
-        icon="trash"
-        tone="danger"
+      <DiscardChangesDialog
+        guard={guard}
         title={t('waypoints.discard.title')}
         message={t('waypoints.discard.message')}
-        cancelLabel={t('waypoints.discard.cancel')}
-        confirmButton={{ label: t('waypoints.discard.confirm'), onPress: guard.discardChanges }}
-        onClose={guard.keepEditing}
       />
     </Screen>
   );
