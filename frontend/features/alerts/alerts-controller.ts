@@ -22,7 +22,7 @@ const POSTPONE_STEP_MS = 30_000;
 
 export type AlertsController = Awaited<ReturnType<typeof createAlertsController>>;
 
-/** No caller waits for an output, so one that fails or hangs cannot hold up the fix queue. */
+/** No caller waits for an output, so one that fails or hangs cannot block the fix queue. */
 export async function createAlertsController(context: FeatureContext) {
   const { services, settings, deviceStore } = context;
   const { alertPlayer, notifier } = services;

@@ -33,7 +33,7 @@ describe('queue', () => {
     expect(timesS).toEqual([1, 3, 4, 5]);
   });
 
-  it('holds the next batch until the listeners have finished', async () => {
+  it('defers the next batch until the listeners have finished', async () => {
     const { app, location, gps, timesS } = await startListening();
     shiftClock(app, 2);
     location.subscribeToFixes('background', () => new Promise(() => {}));
@@ -117,7 +117,7 @@ describe('subscription', () => {
     expect(startUpdates).toHaveBeenCalledOnce();
   });
 
-  it('notices location services that return without an app state change', async () => {
+  it('detects location services that return without an app state change', async () => {
     const { app, location, gps, clock } = await startApp();
     location.subscribeToFixes('foreground');
     gps.changeSystemSettings({ isServiceEnabled: false });

@@ -69,7 +69,7 @@ export function startSegmentRecorder(context: RecordingContext, parts: SessionPa
       publishLiveValues();
       signalMonitor.checkSignal(services.clock.getNowMs());
     },
-    /** Hands the closing records to the writer. The caller commits them. */
+    /** Passes the closing records to the writer. The caller commits them. */
     stopRecorder(): SegmentOffset {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       signalMonitor.stopMonitor();

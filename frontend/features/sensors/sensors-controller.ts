@@ -70,7 +70,7 @@ export async function createSensorsController(context: FeatureContext) {
     });
   }
 
-  function synchronizeConnections(): void {
+  function syncConnections(): void {
     const { pairedSensors } = store.getState();
     for (const sensor of pairedSensors) {
       if (!connections.has(sensor.id)) connections.set(sensor.id, createConnection(sensor));
@@ -82,17 +82,17 @@ export async function createSensorsController(context: FeatureContext) {
 
   async function loadPairedSensors(): Promise<void> {
     store.setState({ pairedSensors: await repository.listSensors() });
-    synchronizeConnections();
+    syncConnections();
   }
 
   /** Keeps all paired sensors connected until every caller has called the returned function. */
   function acquireConnections(): Unsubscribe {
     const demand = Symbol();
     demands.add(demand);
-    synchronizeConnections();
+    syncConnections();
     return () => {
       demands.delete(demand);
-      synchronizeConnections();
+      syncConnections();
     };
   }
 
