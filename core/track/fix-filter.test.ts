@@ -54,7 +54,7 @@ describe('rejection', () => {
     expect(filterLastFix([...generateFixes(60, 1), createNorthFix(61, 10_000, { accuracyM: 20 })])).toBeNull();
   });
 
-  it('drops distant fixes that alternate with good ones', () => {
+  it('drops distant fixes that alternate with valid ones', () => {
     const fixes = generateFixes(100, 1, (timeS) => (timeS % 2 === 1 ? toPosition([5000, 0]) : {}));
     expect(measureFixes(fixes).distanceM).toBeCloseTo(100, 0);
   });
@@ -128,7 +128,7 @@ describe('distance', () => {
     expect(Math.abs(measureFixes(fixes).distanceM / 2000 - 1)).toBeLessThan(0.02);
   });
 
-  it('catches up with a held position at the end of a segment', () => {
+  it('removes the smoothing lag at the end of a segment', () => {
     expect(measureFixes(generateFixes(100, 0.1)).distanceM).toBeCloseTo(10, 0);
   });
 

@@ -6,12 +6,12 @@ import { createJitterEstimator } from './noise-estimators';
 import type { Fix } from './types';
 
 const AVERAGING_TIME_S = 2.5;
-/** Slower progress cannot be told from the drift of a receiver at rest. */
+/** Slower progress cannot be distinguished from the drift of a receiver at rest. */
 const MIN_DETECTABLE_SPEED_MPS = 0.2;
 /** A receiver at rest reports less than this. A lower value proves nothing, because some receivers always report 0. */
 const MIN_TRUSTED_SPEED_MPS = 0.6;
 const MIN_TRUSTED_FIX_COUNT = 3;
-/** Limits the measured travel, so that one stray fix does not switch the smoothing off. */
+/** Limits the measured travel, so that one outlier does not switch the smoothing off. */
 const MAX_ACCELERATION_MPS2 = 2;
 const MIN_FAST_SPEED_MPS = 5;
 const NOISE_RADIUS_PER_ACCURACY = 3.2;
