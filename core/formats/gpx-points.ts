@@ -9,9 +9,13 @@ const STRAVA_POWER_START_TAG = '<power xmlns="urn:tarnway:gpx">';
 export const SEGMENT_BREAK = '</trkseg>\n<trkseg>\n';
 
 /** Rounds to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
-export function formatPosition(lat: number, lon: number): string {
-  return `lat="${lat.toFixed(7)}" lon="${(lon > 179.9999999 ? -180 : lon).toFixed(7)}"`;
+function createStartTagFormatter(tagName: string): (lat: number, lon: number) => string {
+  const prefix = `<${tagName} lat="`;
+  return (lat, lon) => prefix + lat.toFixed(7) + '" lon="' + (lon > 179.9999999 ? -180 : lon).toFixed(7) + '">';
 }
+
+export const formatWaypointStartTag = createStartTagFormatter('wpt');
+export const formatTrackPointStartTag = createStartTagFormatter('trkpt');
 
 export function formatElevation(ele: number | null | undefined): string {
   return typeof ele === 'number' ? `<ele>${Math.round(ele * 100) / 100}</ele>` : '';
@@ -58,10 +62,11 @@ export function createTrackPointFormatter(): (point: FilePoint) => string {
   const formatSensorValues = createSensorFormatter();
   let segmentIndex: number | null = null;
   return (point) => {
-    const start = segmentIndex === null || segmentIndex === point.segmentIndex ? '<trkpt ' : `${SEGMENT_BREAK}<trkpt `;
+    const { lat, lon, ele, timeMs } = point;
+    const segmentBreak = segmentIndex === null || segmentIndex === point.segmentIndex ? '' : SEGMENT_BREAK;
     segmentIndex = point.segmentIndex;
-    const position = formatPosition(point.lat, point.lon);
-    const time = point.timeMs === null ? '' : formatTime(point.timeMs);
-    return `${start}${position}>${formatElevation(point.ele)}${time}${formatSensorValues(point)}</trkpt>\n`;
+    const start = segmentBreak + formatTrackPointStartTag(lat, lon);
+    const time = timeMs === null ? '' : formatTime(timeMs);
+    return start + formatElevation(ele) + time + formatSensorValues(point) + '</trkpt>\n';
   };
 }

@@ -1,7 +1,13 @@
 import { escapeUTF8 } from 'entities/escape';
 import type { RouteLine, WaypointFields, WaypointKind } from '../route/types';
 import type { ActivityType } from '../track/types';
-import { createTrackPointFormatter, formatElevation, formatPosition, SEGMENT_BREAK } from './gpx-points';
+import {
+  createTrackPointFormatter,
+  formatElevation,
+  formatTrackPointStartTag,
+  formatWaypointStartTag,
+  SEGMENT_BREAK,
+} from './gpx-points';
 import type { FilePoint } from './types';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -35,7 +41,7 @@ function formatTextElement(tagName: string, text: string): string {
 
 function formatWaypoint({ lat, lon, name, note, kind }: WaypointFields): string {
   const text = formatTextElement('name', name) + formatTextElement('desc', note);
-  return `<wpt ${formatPosition(lat, lon)}>${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
+  return `${formatWaypointStartTag(lat, lon)}${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
 }
 
 interface GpxTrackHeader {
@@ -80,8 +86,8 @@ export function* generateRouteGpx(
       .slice(startIndex, startIndex + ROUTE_CHUNK_POINT_COUNT)
       .map((coordinate, offset) => {
         const segmentBreak = breakIndexes.has(startIndex + offset) ? SEGMENT_BREAK : '';
-        const position = formatPosition(coordinate[1], coordinate[0]);
-        return `${segmentBreak}<trkpt ${position}>${formatElevation(coordinate[2])}</trkpt>\n`;
+        const startTag = formatTrackPointStartTag(coordinate[1], coordinate[0]);
+        return `${segmentBreak}${startTag}${formatElevation(coordinate[2])}</trkpt>\n`;
       })
       .join('');
   }
