@@ -21,7 +21,7 @@ it('reads a CSV with a byte order mark, CRLF and empty columns', async () => {
 
 it('names the line and column of an invalid CSV value', async () => {
   const csv = `${CSV_HEADER}\n1970-01-01T00:00:01.000Z,96.5,8.3,,7,`;
-  await expect(readFixFile('walk.csv', Buffer.from(csv))).rejects.toThrow(/line 2 .*at lat/s);
+  await expect(readFixFile('walk.csv', Buffer.from(csv))).rejects.toThrow('CSV line 2 has an invalid lat');
 });
 
 it('refuses a track without times', async () => {
