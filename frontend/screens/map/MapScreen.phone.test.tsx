@@ -37,6 +37,7 @@ const MEASURED_FIX_COUNT = 198;
 async function renderMapScreen(configuration = {}) {
   const app = await startTestApp({ configuration, services: { MapView: NativeMapView } });
   app.standIns.locationProvider.store.setState({ signal: 'lost' });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <AppProviders runtime={app.runtime}>
@@ -50,8 +51,8 @@ async function renderMapScreen(configuration = {}) {
   );
   const [mapContainer] = screen.UNSAFE_getByType(AppMap).children;
   await act(async () => mapContainer.props.onLayout({ nativeEvent: { layout: { width: 390, height: 600 } } }));
-  // Lets the first queries of the overlays finish.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  // Runs the mount timers of the queries and the navigator, so that none of them fires during a measurement.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   return app;
 }
 
@@ -88,6 +89,8 @@ async function startWindingRecording() {
     },
   };
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('does as little work for a fix at point 20,000 as at point 200', async () => {
   const { emitFixes, getPointCount, measureFixes, setForeground } = await startWindingRecording();
