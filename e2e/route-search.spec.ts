@@ -16,7 +16,7 @@ test('saves a result to Routes, with its waypoints', async ({ phone }) => {
   await openRouteSearch(phone);
   await searchNearPlace(phone, 'Raven Pike');
   await tapButton(phone, 'Save Raven Pike horseshoe');
-  await expect(getButton(phone, 'Saved. Open Raven Pike horseshoe')).toBeVisible();
+  await expect(getButton(phone, /Raven Pike horseshoe .* Saved$/)).toBeVisible();
   await tapButton(phone, 'Back');
   await openTab(phone, 'Routes');
   await getVisibleText(phone, 'Raven Pike horseshoe').click();

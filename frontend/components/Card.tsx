@@ -9,17 +9,15 @@ interface CardProps {
   /** `flush` has no padding or gap and clips its children, for a card led by a picture. */
   variant?: 'regular' | 'compact' | 'flush';
   onPress?(): void;
-  /** The accessible name of a pressable card. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, variant = 'regular', onPress, label, style }: CardProps) {
+export function Card({ children, variant = 'regular', onPress, style }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, styles[variant], style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={cardStyle}>
+    <Touchable onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

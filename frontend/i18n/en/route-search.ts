@@ -27,7 +27,6 @@ export const routeSearch = {
   passesHere: 'Passes here',
   saveLabel: 'Save {{name}}',
   saved: 'Saved',
-  openLabel: 'Saved. Open {{name}}',
   routeGone: 'This route is no longer listed. Search again.',
   mapCredit: 'Maps {{attribution}}',
   routeCredit: 'Routes © OpenStreetMap contributors (ODbL)',

@@ -62,7 +62,7 @@ export function RouteResultCard({ result, savedRouteId }: RouteResultCardProps) 
   const distanceKey = distanceM < MIN_DISPLAYED_DISTANCE_M ? 'passesHere' : 'passesAt';
   const openRoute = savedRouteId ? () => navigation.navigate('RouteDetail', { routeId: savedRouteId }) : undefined;
   return (
-    <Card variant="flush" label={t('routeSearch.openLabel', { name })} style={styles.card} onPress={openRoute}>
+    <Card variant="flush" style={styles.card} onPress={openRoute}>
       <StaticMapPreview segments={[geometry]} style={{ width: previewWidth }} />
       <Column isFlexible gap="xs" style={styles.body}>
         <AppText variant="label" numberOfLines={3}>
