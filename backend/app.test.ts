@@ -30,6 +30,17 @@ describe('validation', () => {
     expect((await session.sendPosition({ lat: 91, lon: 0 })).json().message).toContain('lat');
   });
 
+  it.each([
+    ['2027-06-12T06:00:00Z', 200],
+    ['2027-06-12T08:00:00.123456+02:00', 200],
+    ['2027-06-12T06:00:00', 400],
+    ['2027-02-30T06:00:00Z', 400],
+    ['1969-12-31T23:59:59Z', 400],
+  ])('answers a position at time %s with %i', async (time, expectedStatus) => {
+    const session = await createApiSession(await startBackend());
+    expect((await session.sendPosition({ lat: 46, lon: 8 }, { time })).statusCode).toBe(expectedStatus);
+  });
+
   it.each(['', '?near=', '?near=46.5', '?near=91,8', '?near=46,5,8,3', '?near=46,8&type=ski'])(
     'refuses /routes%s',
     async (query) => {

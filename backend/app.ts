@@ -1,12 +1,11 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
 import type { TileOptions } from './follower-page/tile-options';
 import { ApiError, handleError } from './http/errors';
 import { createLogOptions, type LogOptions } from './http/logging';
 import { MAX_BODY_BYTE_COUNT, RATE_LIMIT_OPTIONS, REQUEST_TIMEOUT_MS } from './http/limits';
 import { addSecurityHeaders } from './http/security-headers';
+import { setSchemaCompilers } from './http/validation';
 import { scheduleSessionPurge } from './live-share/session-purge';
 import type { Repositories } from './repositories/types';
 import { registerFollowerPageRoutes } from './routes/follower-page';
@@ -35,13 +34,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: handleError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops every field that the response schema does not name.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  setSchemaCompilers(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'no endpoint has this method and path');

@@ -18,6 +18,12 @@ it('keeps the placeholders of TILE_URL_TEMPLATE', () => {
   expect(readServerConfiguration(environment)).toMatchObject(environment);
 });
 
+it('does not quote an invalid DATABASE_URL, which may hold a password', () => {
+  expect(() => readServerConfiguration({ DATABASE_URL: 'mysql://tarnway:hunter2@database.example' })).toThrow(
+    'invalid environment variables: DATABASE_URL (expected postgres://USER:PASSWORD@HOST:PORT/DATABASE)',
+  );
+});
+
 it.each([
   ['DATABASE_URL', { DATABASE_URL: undefined }],
   ['PORT', { PORT: 'http' }],

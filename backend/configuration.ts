@@ -1,51 +1,77 @@
-import { z } from 'zod';
+import { parseInput } from '@tarnway/core/validation/parse-input';
+import { createIntegerSchema, numberTextSchema } from '@tarnway/core/validation/schemas';
+import { isIP } from 'node:net';
+import * as v from 'valibot';
 
-const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'] as const;
+const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
+const httpUrlSchema = v.message(v.pipe(v.string(), v.url(), v.regex(/^https?:/i)), 'expected an http or https URL');
 
-const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PROXY_RANGE_NAMES)], {
-  error: `expected an IP address, a CIDR range or one of ${PROXY_RANGE_NAMES.join(', ')}`,
+const proxySchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check(
+    (proxy) => PROXY_RANGE_NAMES.includes(proxy) || isIP(proxy.replace(/\/\d+$/, '')) > 0,
+    `expected an IP address, a CIDR range or one of ${PROXY_RANGE_NAMES.join(', ')}`,
+  ),
+);
+
+function createIntegerVariableSchema(minimum: number, maximum: number, defaultValue: number) {
+  return v.optional(v.pipe(numberTextSchema, createIntegerSchema(minimum, maximum)), String(defaultValue));
+}
+
+const DATABASE_URL_MESSAGE = 'expected postgres://USER:PASSWORD@HOST:PORT/DATABASE';
+
+const databaseSchema = v.object({
+  // The default message would quote the password.
+  DATABASE_URL: v.pipe(v.optional(v.string(), ''), v.regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE)),
 });
 
-const databaseSchema = z.object({
-  DATABASE_URL: z.string('expected postgres://USER:PASSWORD@HOST:PORT/DATABASE').regex(/^postgres(ql)?:\/\//),
-});
+const publicUrlSchema = v.pipe(
+  httpUrlSchema,
+  v.check((url) => new URL(url).pathname === '/', 'expected an origin without a path'),
+  v.transform((url) => new URL(url).origin),
+);
 
-const serverSchema = databaseSchema
-  .extend({
-    DATABASE_POOL_SIZE: z.coerce.number().int().min(1).max(100).default(10),
-    HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-    LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
-    PUBLIC_URL: httpUrlSchema
-      .refine((url) => new URL(url).pathname === '/', 'expected an origin without a path')
-      .transform((url) => new URL(url).origin)
-      .optional(),
-    TRUSTED_PROXIES: z
-      .string()
-      .transform((list) => list.split(',').map((entry) => entry.trim()))
-      .pipe(z.array(proxySchema))
-      .optional(),
-    TILE_URL_TEMPLATE: httpUrlSchema
-      .refine((url) => ['{z}', '{x}', '{y}'].every((field) => url.includes(field)), 'expected {z}, {x} and {y}')
-      .refine((url) => !new URL(url).host.includes('{'), 'expected a fixed host name')
-      .default('https://a.tile.opentopomap.org/{z}/{x}/{y}.png'),
-    TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors, SRTM, © OpenTopoMap (CC BY-SA)'),
-    TILE_MAX_ZOOM: z.coerce.number().int().min(10).max(22).default(17),
-  })
-  .refine(({ PUBLIC_URL, TRUSTED_PROXIES }) => !PUBLIC_URL?.startsWith('https:') || TRUSTED_PROXIES, {
-    path: ['TRUSTED_PROXIES'],
-    error: 'required with an https PUBLIC_URL, because all clients would share the rate limit of the TLS proxy',
-  });
+const proxyListSchema = v.pipe(
+  v.string(),
+  v.transform((list) => list.split(',')),
+  v.array(proxySchema),
+);
+
+const tileUrlTemplateSchema = v.pipe(
+  httpUrlSchema,
+  v.check((url) => ['{z}', '{x}', '{y}'].every((field) => url.includes(field)), 'expected {z}, {x} and {y}'),
+  v.check((url) => !new URL(url).host.includes('{'), 'expected a fixed host name'),
+);
+
+const serverSchema = v.pipe(
+  v.object({
+    ...databaseSchema.entries,
+    DATABASE_POOL_SIZE: createIntegerVariableSchema(1, 100, 10),
+    HOST: v.optional(v.string(), '0.0.0.0'),
+    PORT: createIntegerVariableSchema(0, 65_535, 8080),
+    LOG_LEVEL: v.optional(v.picklist(['error', 'warn', 'info']), 'info'),
+    PUBLIC_URL: v.optional(publicUrlSchema),
+    TRUSTED_PROXIES: v.optional(proxyListSchema),
+    TILE_URL_TEMPLATE: v.optional(tileUrlTemplateSchema, 'https://a.tile.opentopomap.org/{z}/{x}/{y}.png'),
+    TILE_ATTRIBUTION: v.optional(v.string(), '© OpenStreetMap contributors, SRTM, © OpenTopoMap (CC BY-SA)'),
+    TILE_MAX_ZOOM: createIntegerVariableSchema(10, 22, 17),
+  }),
+  v.forward(
+    v.check(
+      ({ PUBLIC_URL, TRUSTED_PROXIES }) => !PUBLIC_URL?.startsWith('https:') || TRUSTED_PROXIES !== undefined,
+      'required with an https PUBLIC_URL, because all clients would share the rate limit of the TLS proxy',
+    ),
+    ['TRUSTED_PROXIES'],
+  ),
+);
 
 type Environment = Record<string, string | undefined>;
 
-function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.infer<Schema> {
-  const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
-  throw new Error(`invalid environment variables: ${problems.join(', ')}`);
+function parseEnvironment<Schema extends v.GenericSchema>(schema: Schema, environment: Environment) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  return parseInput(schema, variables, 'invalid environment variables:');
 }
 
 export function readDatabaseUrl(environment: Environment): string {

@@ -1,22 +1,28 @@
 // Expo compiles only this file. The hook compiles the TypeScript files that it imports.
 import 'tsx/cjs';
+import { parseInput } from '@tarnway/core/validation/parse-input';
 import type { ExpoConfig } from 'expo/config';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { BLOCKED_ANDROID_PERMISSIONS } from './config-plugins/blocked-permissions';
 import { ANDROID_INTENT_FILTERS, IOS_DOCUMENT_INFO_PLIST } from './config-plugins/document-types';
 import packageManifest from './package.json';
 import { brandColors, darkTheme, lightTheme } from './styles/theme';
 
-const baseUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
+const baseUrlSchema = v.pipe(
+  v.string(),
+  v.url(),
+  v.regex(/^https:/i, 'expected an https URL'),
+  v.transform((url) => url.replace(/\/+$/, '')),
+);
 
-const environment = z
-  .object({
-    TARNWAY_APP_ID: z.string().default('app.tarnway'),
-    TARNWAY_BACKEND_URL: baseUrlSchema.optional(),
-    TARNWAY_STRAVA_API_URL: baseUrlSchema.default('https://www.strava.com/api/v3'),
-    GOOGLE_MAPS_API_KEY: z.string().optional(),
-  })
-  .parse(process.env);
+const environmentSchema = v.object({
+  TARNWAY_APP_ID: v.optional(v.string(), 'app.tarnway'),
+  TARNWAY_BACKEND_URL: v.optional(baseUrlSchema),
+  TARNWAY_STRAVA_API_URL: v.optional(baseUrlSchema, 'https://www.strava.com/api/v3'),
+  GOOGLE_MAPS_API_KEY: v.optional(v.string()),
+});
+
+const environment = parseInput(environmentSchema, process.env, 'invalid environment variables:');
 
 export const PRODUCTION_ONLY_PLUGIN = '../frontend/config-plugins/without-local-network-permission.cjs';
 

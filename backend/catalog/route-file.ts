@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { routeTypeSchema, type RouteType } from '@tarnway/core/api/search';
+import { parseRouteType, type RouteType } from '@tarnway/core/api/search';
 import { assertByteCount } from '@tarnway/core/formats/file-error';
 import { toRouteLine } from '@tarnway/core/formats/file-line';
 import { MAX_GPX_BYTE_COUNT } from '@tarnway/core/formats/limits';
@@ -33,7 +33,7 @@ export async function readRouteFile(filePath: string, defaultType: RouteType): P
     return {
       id: computeSourceId(name, routeLine, lineIndex),
       name,
-      type: routeTypeSchema.catch(defaultType).parse(line.activityType),
+      type: parseRouteType(line.activityType) ?? defaultType,
       lines: chainLines(splitIntoSegments(routeLine)),
       isClipped: false,
       findWaypoints,

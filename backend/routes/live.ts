@@ -7,10 +7,10 @@ import {
   positionSchema,
 } from '@tarnway/core/api/live-share';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ApiError } from '../http/errors';
 import { RATE_LIMITS } from '../http/limits';
+import type { SchemaTypeProvider } from '../http/validation';
 import { generateSessionId, generateToken, hashToken, isSessionId, parseBearerToken } from '../live-share/credentials';
 import type { LiveSessionRepository, SessionCredentials } from '../repositories/types';
 
@@ -26,7 +26,7 @@ const STOP_BACKDATE_MS = 3_600_000;
 const UNAUTHORIZED_MESSAGE = 'the bearer token is missing, or is not valid for this id';
 const ENDED_MESSAGE = 'the session has ended';
 
-const paramsSchema = z.object({ id: z.string() });
+const paramsSchema = v.object({ id: v.string() });
 
 function formatTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
@@ -39,11 +39,11 @@ function parseCredentials(id: string, authorizationHeader: string | undefined): 
 }
 
 export function registerLiveRoutes(app: FastifyInstance, { liveSessions, getNowMs, publicUrl }: LiveRouteOptions) {
-  const api = app.withTypeProvider<ZodTypeProvider>();
+  const api = app.withTypeProvider<SchemaTypeProvider>();
 
   api.post('/live', {
     config: { rateLimit: RATE_LIMITS.createSession },
-    schema: { body: createSessionRequestSchema.nullish(), response: { 201: createSessionResponseSchema } },
+    schema: { body: v.nullish(createSessionRequestSchema), response: { 201: createSessionResponseSchema } },
     async handler(request, reply) {
       const id = generateSessionId();
       const token = generateToken();

@@ -7,17 +7,19 @@ import {
   SEARCH_RADIUS_M,
 } from '@tarnway/core/api/search';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ApiError } from '../http/errors';
 import { RATE_LIMITS } from '../http/limits';
+import type { SchemaTypeProvider } from '../http/validation';
 import type { Repositories } from '../repositories/types';
 import { searchPlaces } from '../search/search-places';
 
 const MAX_ROUTE_COUNT = 20;
 
+const paramsSchema = v.object({ id: v.pipe(v.string(), v.regex(/^[\w-]+$/)) });
+
 export function registerSearchRoutes(app: FastifyInstance, { places, routes }: Repositories): void {
-  const api = app.withTypeProvider<ZodTypeProvider>();
+  const api = app.withTypeProvider<SchemaTypeProvider>();
 
   api.get('/places', {
     config: { rateLimit: RATE_LIMITS.searchPlaces },
@@ -34,7 +36,7 @@ export function registerSearchRoutes(app: FastifyInstance, { places, routes }: R
 
   api.get('/routes/:id', {
     config: { rateLimit: RATE_LIMITS.readRoute },
-    schema: { params: z.object({ id: z.string().regex(/^[\w-]+$/) }), response: { 200: routeDetailSchema } },
+    schema: { params: paramsSchema, response: { 200: routeDetailSchema } },
     async handler({ params }) {
       const route = await routes.readRoute(params.id);
       if (!route) throw new ApiError(404, 'no route has this id');

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { ROUTE_TYPES, routeTypeSchema } from '@tarnway/core/api/search';
+import { ROUTE_TYPES, parseRouteType } from '@tarnway/core/api/search';
 import { importCatalog } from '../catalog/import-catalog';
 import { formatImportReport } from '../catalog/import-report';
 import { readDatabaseUrl } from '../configuration';
@@ -14,7 +14,7 @@ await runCommand(async () => {
     allowPositionals: true,
     options: { type: { type: 'string', default: 'hike' } },
   });
-  const defaultType = routeTypeSchema.safeParse(values.type).data;
+  const defaultType = parseRouteType(values.type);
   if (!defaultType || inputPaths.length === 0) throw new Error(USAGE);
 
   const database = connectDatabase(readDatabaseUrl(process.env));

@@ -1,68 +1,75 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { WAYPOINT_KINDS } from '../route/types';
-import { latLonSchema, latSchema, lonSchema } from './common';
+import { coordinatesSchema, createIntegerSchema, finiteNumberSchema, latLonSchema } from '../validation/schemas';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 export const SEARCH_RADIUS_M = 30_000;
 
 export const ROUTE_TYPES = ['hike', 'run', 'bike'] as const;
-export const routeTypeSchema = z.enum(ROUTE_TYPES);
-export type RouteType = z.infer<typeof routeTypeSchema>;
+export type RouteType = (typeof ROUTE_TYPES)[number];
 
-export const placesQuerySchema = z.object({ q: z.string().max(MAX_QUERY_LENGTH) });
+export function parseRouteType(value: unknown): RouteType | null {
+  return ROUTE_TYPES.find((type) => type === value) ?? null;
+}
 
-const placeSchema = latLonSchema.extend({
-  id: z.string(),
-  name: z.string(),
-  kind: z.enum(['settlement', 'peak']),
-  region: z.string().nullable(),
-  country: z.string().nullable(),
+export const placesQuerySchema = v.object({ q: v.pipe(v.string(), v.maxLength(MAX_QUERY_LENGTH)) });
+
+const placeSchema = v.object({
+  ...latLonSchema.entries,
+  id: v.string(),
+  name: v.string(),
+  kind: v.picklist(['settlement', 'peak']),
+  region: v.nullable(v.string()),
+  country: v.nullable(v.string()),
   /** The height of a peak in meters. */
-  ele: z.number().nullable(),
+  ele: v.nullable(finiteNumberSchema),
 });
-export type Place = z.infer<typeof placeSchema>;
+export type Place = v.InferOutput<typeof placeSchema>;
 
-export const placesResponseSchema = z.array(placeSchema);
+export const placesResponseSchema = v.array(placeSchema);
 
-const nearSchema = z
-  .string()
-  .regex(/^\s*-?\d+(\.\d+)?\s*,\s*-?\d+(\.\d+)?\s*$/, 'expected "lat,lon" in decimal degrees')
-  .transform((text) => {
+const nearSchema = v.pipe(
+  v.string(),
+  v.regex(/^\s*-?\d+(\.\d+)?\s*,\s*-?\d+(\.\d+)?\s*$/, 'expected "lat,lon" in decimal degrees'),
+  v.transform((text) => {
     const [lat, lon] = text.split(',');
     return { lat: Number(lat), lon: Number(lon) };
-  })
-  .pipe(latLonSchema);
+  }),
+  latLonSchema,
+);
 
-export const routesQuerySchema = z.object({
+export const routesQuerySchema = v.object({
   near: nearSchema,
   /** Absent, empty or the activity type `other` for every type. */
-  type: z
-    .enum([...ROUTE_TYPES, 'other', ''])
-    .optional()
-    .transform((type) => routeTypeSchema.safeParse(type).data ?? null),
+  type: v.pipe(
+    v.optional(v.picklist([...ROUTE_TYPES, 'other', '']), ''),
+    v.transform((type) => parseRouteType(type)),
+  ),
 });
 
-const routeSummarySchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  type: routeTypeSchema,
-  lengthM: z.number(),
+const routeSummarySchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  type: v.picklist(ROUTE_TYPES),
+  lengthM: finiteNumberSchema,
   /** Null if the route has no elevation. */
-  ascentM: z.number().nullable(),
-
-  geometry: z.array(z.tuple([lonSchema, latSchema, z.number().optional()])).min(2),
+  ascentM: v.nullable(finiteNumberSchema),
+  geometry: v.pipe(coordinatesSchema, v.minLength(2)),
 });
 
 /** `geometry` is simplified. `distanceM` is from `near` to the nearest part of the route. */
-const routeResultSchema = routeSummarySchema.extend({ distanceM: z.number() });
-export type RouteResult = z.infer<typeof routeResultSchema>;
+const routeResultSchema = v.object({ ...routeSummarySchema.entries, distanceM: finiteNumberSchema });
+export type RouteResult = v.InferOutput<typeof routeResultSchema>;
 
-export const routesResponseSchema = z.array(routeResultSchema);
+export const routesResponseSchema = v.array(routeResultSchema);
 
-export const routeDetailSchema = routeSummarySchema.extend({
+export const routeDetailSchema = v.object({
+  ...routeSummarySchema.entries,
   /** Where each continuous segment of `geometry` starts. The first is 0. */
-  segmentStartIndexes: z.array(z.int().min(0)).min(1),
-  waypoints: z.array(latLonSchema.extend({ name: z.string(), kind: z.enum(WAYPOINT_KINDS), note: z.string() })),
+  segmentStartIndexes: v.pipe(v.array(createIntegerSchema(0)), v.nonEmpty()),
+  waypoints: v.array(
+    v.object({ ...latLonSchema.entries, name: v.string(), kind: v.picklist(WAYPOINT_KINDS), note: v.string() }),
+  ),
 });
-export type RouteDetail = z.infer<typeof routeDetailSchema>;
+export type RouteDetail = v.InferOutput<typeof routeDetailSchema>;

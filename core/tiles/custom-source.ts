@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_NAME_LENGTH } from '../text/name';
+import { createIntegerSchema, latLonSchema } from '../validation/schemas';
 import { WORLD_BOUNDS, type TileCatalog } from './catalog';
 import { PACK_ZOOM_LIMITS } from './pack';
 import { TILE_SIZES } from './tile-image';
@@ -9,19 +10,22 @@ import { findUrlTemplateProblem, isOnDomain } from './url-template';
 export const CUSTOM_MAX_ZOOM_LIMITS = { ...PACK_ZOOM_LIMITS, maxZoom: 20 };
 
 /** The stored form, which is also the form in a backup. */
-export const customSourceSchema = z.object({
+export const customSourceSchema = v.object({
   // The id becomes a directory name.
-  id: z.uuid(),
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-  urlTemplate: z.string().refine((urlTemplate) => findUrlTemplateProblem(urlTemplate) === null),
-  attribution: z.string().trim().max(MAX_NAME_LENGTH),
-  maxZoom: z.int().min(CUSTOM_MAX_ZOOM_LIMITS.minZoom).max(CUSTOM_MAX_ZOOM_LIMITS.maxZoom),
-  tileSize: z.int().refine((tileSize) => TILE_SIZES.includes(tileSize)),
-  averageTileByteCount: z.int().positive(),
-  samplePosition: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
+  id: v.pipe(v.string(), v.uuid()),
+  name: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH)),
+  urlTemplate: v.pipe(
+    v.string(),
+    v.check((urlTemplate) => findUrlTemplateProblem(urlTemplate) === null),
+  ),
+  attribution: v.pipe(v.string(), v.trim(), v.maxLength(MAX_NAME_LENGTH)),
+  maxZoom: createIntegerSchema(CUSTOM_MAX_ZOOM_LIMITS.minZoom, CUSTOM_MAX_ZOOM_LIMITS.maxZoom),
+  tileSize: v.picklist(TILE_SIZES),
+  averageTileByteCount: createIntegerSchema(1),
+  samplePosition: latLonSchema,
 });
 
-export type CustomSource = z.infer<typeof customSourceSchema>;
+export type CustomSource = v.InferOutput<typeof customSourceSchema>;
 
 export function toMapSource({ maxZoom, ...fields }: CustomSource, catalog: TileCatalog): MapSource {
   return {

@@ -1,13 +1,14 @@
+import { createIntegerSchema } from '@tarnway/core/validation/schemas';
 import cors from '@fastify/cors';
 import { createApp, type AppOptions } from '@tarnway/backend/app';
 import type { Repositories } from '@tarnway/backend/repositories/types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { TILE_SERVER_PORT } from '../ports';
 import { createMemoryPlaces, createMemoryRoutes } from './memory-catalog';
 import { createMemoryLiveSessions } from './memory-live-sessions';
 import { SAMPLE_CATALOG_PLACES, SAMPLE_CATALOG_ROUTES } from './sample-catalog';
 
-const clockRequestSchema = z.object({ durationS: z.int().min(0).max(1e8) });
+const clockRequestSchema = v.object({ durationS: createIntegerSchema(0, 1e8) });
 
 export type DevBackend = Awaited<ReturnType<typeof createDevBackend>>;
 
@@ -43,7 +44,7 @@ export async function createDevBackend({ getNowMs = Date.now, ...options }: Part
   });
   // The preview is a web page on another port. The phone app needs no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], maxAge: 3600 });
-  app.post<{ Body: z.infer<typeof clockRequestSchema> }>('/dev/clock', {
+  app.post<{ Body: v.InferOutput<typeof clockRequestSchema> }>('/dev/clock', {
     schema: { body: clockRequestSchema },
     async handler({ body }) {
       clock.advanceSeconds(body.durationS);

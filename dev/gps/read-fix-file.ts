@@ -1,29 +1,28 @@
 import { parseTimeMs } from '@tarnway/core/formats/parse-value';
 import type { Fix } from '@tarnway/core/track/types';
+import { parseInput } from '@tarnway/core/validation/parse-input';
+import { latSchema, lonSchema, numberTextSchema } from '@tarnway/core/validation/schemas';
 import { readPickedFile } from '@tarnway/frontend/features/file-import/read-picked-file';
 import '@tarnway/frontend/i18n/setup';
 import { csvParse } from 'd3-dsv';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createMemoryFile } from '../stand-ins/fake-file-picker';
 
 /** Track files carry no accuracy. */
 const ASSUMED_ACCURACY_M = 5;
 
-const numberSchema = z.string().trim().min(1).transform(Number).pipe(z.number());
-const optionalNumberSchema = z.union([
-  z
-    .string()
-    .trim()
-    .max(0)
-    .optional()
-    .transform(() => null),
-  numberSchema,
-]);
+const blankSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.empty(),
+  v.transform(() => null),
+);
+const optionalNumberSchema = v.optional(v.union([blankSchema, numberTextSchema], 'expected a number or nothing'), '');
 
-const rowSchema = z.object({
-  time: z.string().transform(parseTimeMs).pipe(z.number('expected an ISO 8601 date and time')),
-  lat: numberSchema.pipe(z.number().min(-90).max(90)),
-  lon: numberSchema.pipe(z.number().min(-180).max(180)),
+const rowSchema = v.object({
+  time: v.pipe(v.string(), v.transform(parseTimeMs), v.number('expected an ISO 8601 date and time')),
+  lat: v.pipe(numberTextSchema, latSchema),
+  lon: v.pipe(numberTextSchema, lonSchema),
   ele: optionalNumberSchema,
   accuracyM: optionalNumberSchema,
   speedMps: optionalNumberSchema,
@@ -32,15 +31,10 @@ const rowSchema = z.object({
 function parseCsvFixes(text: string): Fix[] {
   const rows = csvParse(text.trim());
   if (!rows.columns.includes('time')) {
-    throw new Error(`CSV line 1 must be the header ${Object.keys(rowSchema.shape).join()}`);
+    throw new Error(`CSV line 1 must be the header ${Object.keys(rowSchema.entries).join()}`);
   }
   return rows.map((row, rowIndex) => {
-    const { data, error } = rowSchema.safeParse(row);
-    if (error) {
-      const problems = error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
-      throw new Error(`CSV line ${rowIndex + 2} has an invalid ${problems.join(', ')}`);
-    }
-    const { time, accuracyM, ...values } = data;
+    const { time, accuracyM, ...values } = parseInput(rowSchema, row, `CSV line ${rowIndex + 2} has an invalid`);
     return { ...values, timeMs: time, accuracyM: accuracyM ?? ASSUMED_ACCURACY_M, courseDeg: null };
   });
 }

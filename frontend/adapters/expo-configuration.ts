@@ -1,22 +1,22 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Configuration } from '../services/configuration';
 
 /** The fields of `app.config.ts` that the app reads at run time. */
-const appConfigSchema = z.object({
-  version: z.string(),
-  extra: z.object({
-    backendUrl: z.string().optional(),
-    stravaApiUrl: z.string(),
-    hasGoogleMapsApiKey: z.boolean(),
-    userAgent: z.string(),
+const appConfigSchema = v.object({
+  version: v.string(),
+  extra: v.object({
+    backendUrl: v.optional(v.string()),
+    stravaApiUrl: v.string(),
+    hasGoogleMapsApiKey: v.boolean(),
+    userAgent: v.string(),
   }),
 });
 
 export function readExpoConfiguration(): Configuration & { stravaApiUrl: string; userAgent: string } {
-  const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
+  const { version, extra } = v.parse(appConfigSchema, Constants.expoConfig);
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   return {
     appVersion: version,

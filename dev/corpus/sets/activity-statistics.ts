@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ActivityStatistics } from '@tarnway/core/track/types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { importFile } from '../../testing/import-file';
 import { startTestApp } from '../../testing/test-app';
 import { compareValues } from '../compare-values';
@@ -10,19 +10,19 @@ import type { CorpusResult, CorpusSet } from '../corpus-set';
 const DEVICE_FILE_NAME = 'garmin-edge810-ride-power-out-and-back.fit';
 const DEVICE_TOLERANCE = 0.01;
 
-const sensorSchema = z.object({ max: z.number() }).optional();
-const entrySchema = z.object({
-  file: z.string(),
-  format: z.string(),
-  reference: z.object({
-    timedPointCount: z.number().default(0),
+const sensorSchema = v.optional(v.object({ max: v.number() }));
+const entrySchema = v.object({
+  file: v.string(),
+  format: v.string(),
+  reference: v.object({
+    timedPointCount: v.optional(v.number(), 0),
     hr: sensorSchema,
     cadence: sensorSchema,
     power: sensorSchema,
   }),
-  fitParser: z.object({ deviceSessions: z.array(z.record(z.string(), z.unknown())) }).optional(),
+  fitParser: v.optional(v.object({ deviceSessions: v.array(v.record(v.string(), v.unknown())) })),
 });
-type Entry = z.infer<typeof entrySchema>;
+type Entry = v.InferOutput<typeof entrySchema>;
 
 /** Imports a file as the user does, and resolves to the statistics of each new activity. */
 async function importStatistics(filePath: string): Promise<ActivityStatistics[]> {
@@ -63,7 +63,7 @@ function compareWithDevice({ file, fitParser }: Entry, [statistics]: ActivitySta
     fields.map(([label, deviceField]) => ({
       label,
       actual: statistics?.[label] ?? null,
-      expected: z.number().parse(fitParser?.deviceSessions[0]?.[deviceField]),
+      expected: v.parse(v.number(), fitParser?.deviceSessions[0]?.[deviceField]),
       tolerance: DEVICE_TOLERANCE,
     })),
   );
@@ -80,7 +80,7 @@ export const corpusSet: CorpusSet = {
     const directory = path.join(corpusDirectory, 'tracks');
     const manifest: unknown = JSON.parse(await readFile(path.join(directory, 'manifest.json'), 'utf8'));
     const results: CorpusResult[] = [];
-    for (const entry of z.object({ files: entrySchema.array() }).parse(manifest).files) {
+    for (const entry of v.parse(v.object({ files: v.array(entrySchema) }), manifest).files) {
       const filePath = path.join(directory, entry.file);
       if (isTimedSensorGpx(entry)) results.push(compareMaxima(entry, await importStatistics(filePath)));
       if (entry.file === DEVICE_FILE_NAME) results.push(compareWithDevice(entry, await importStatistics(filePath)));

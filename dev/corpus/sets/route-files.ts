@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { importFile } from '../../testing/import-file';
 import { startTestApp } from '../../testing/test-app';
 import { compareValues } from '../compare-values';
@@ -8,12 +8,12 @@ import type { CorpusResult, CorpusSet } from '../corpus-set';
 
 const LENGTH_TOLERANCE = 0.005;
 
-const referenceSchema = z.object({ lengthM: z.number(), pointCount: z.number(), waypointCount: z.number() });
+const referenceSchema = v.object({ lengthM: v.number(), pointCount: v.number(), waypointCount: v.number() });
 
 /** Imports the file through the app's controllers, and compares the stored route with the file's own properties. */
 async function checkFile(filePath: string): Promise<CorpusResult> {
   const text = await readFile(filePath, 'utf8');
-  const reference = referenceSchema.parse(JSON.parse(text).features[0].properties);
+  const reference = v.parse(referenceSchema, JSON.parse(text).features[0].properties);
   const app = await startTestApp();
   const [routeId = ''] = await importFile(app, text);
   const route = await app.runtime.routes.readRoute(routeId);

@@ -4,6 +4,7 @@ import { importCatalog } from '@tarnway/backend/catalog/import-catalog';
 import { createPostgresRepositories } from '@tarnway/backend/repositories/postgres-repositories';
 import { placesResponseSchema, routeDetailSchema, routesResponseSchema } from '@tarnway/core/api/search';
 import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
 import { createDevBackend } from '../../backend/dev-backend';
 import { createMigratedDatabase, type TestDatabase } from '../../testing/test-database';
 import type { CorpusResult, CorpusSet } from '../corpus-set';
@@ -22,9 +23,9 @@ function createResult(name: string, isMatch: boolean, mismatchDetail: string): C
 }
 
 async function searchHikes(app: FastifyInstance, query: string) {
-  const [place] = placesResponseSchema.parse((await app.inject({ url: '/places', query: { q: query } })).json());
+  const [place] = v.parse(placesResponseSchema, (await app.inject({ url: '/places', query: { q: query } })).json());
   if (!place) return [];
-  return routesResponseSchema.parse((await app.inject(`/routes?near=${place.lat},${place.lon}&type=hike`)).json());
+  return v.parse(routesResponseSchema, (await app.inject(`/routes?near=${place.lat},${place.lon}&type=hike`)).json());
 }
 
 async function checkTrail(app: FastifyInstance, query: string, expectedName: RegExp): Promise<CorpusResult> {
@@ -40,7 +41,7 @@ async function checkLocalHikes(app: FastifyInstance): Promise<CorpusResult> {
   const results = (await searchHikes(app, 'vaduz')).filter(({ distanceM }) => distanceM <= LOCAL_RADIUS_M);
   const responses = await Promise.all(results.map(({ id }) => app.inject(`/routes/${id}`)));
   const invalidCount = responses
-    .flatMap((response) => routeDetailSchema.parse(response.json()).geometry)
+    .flatMap((response) => v.parse(routeDetailSchema, response.json()).geometry)
     .filter(([, , ele = 0]) => ele < LOCAL_ELEVATIONS_M.minimum || ele > LOCAL_ELEVATIONS_M.maximum).length;
   const isMatch = results.length >= MIN_LOCAL_HIKE_COUNT && invalidCount === 0;
   return createResult('vaduz', isMatch, `${results.length} local hikes, ${invalidCount} missing or wrong elevations`);

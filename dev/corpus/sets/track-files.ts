@@ -4,22 +4,22 @@ import { FileError } from '@tarnway/core/formats/file-error';
 import { computeLineLengthM } from '@tarnway/core/formats/file-line';
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import type { TrackFile } from '@tarnway/core/formats/types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { compareValues, type Comparison } from '../compare-values';
 import type { CorpusResult, CorpusSet } from '../corpus-set';
 
 const LENGTH_TOLERANCE = 0.005;
 
-const referenceSchema = z.object({
-  trackPointCount: z.number(),
-  routePointCount: z.number(),
-  trackLengthM: z.number(),
-  routeLengthM: z.number(),
+const referenceSchema = v.object({
+  trackPointCount: v.number(),
+  routePointCount: v.number(),
+  trackLengthM: v.number(),
+  routeLengthM: v.number(),
   /** Null for FIT and TCX, whose laps the reference tool turns into waypoints. */
-  waypointCount: z.number().nullable(),
+  waypointCount: v.nullable(v.number()),
 });
-const manifestSchema = z.object({ files: z.array(z.object({ file: z.string(), reference: referenceSchema })) });
-type Reference = z.infer<typeof referenceSchema>;
+const manifestSchema = v.object({ files: v.array(v.object({ file: v.string(), reference: referenceSchema })) });
+type Reference = v.InferOutput<typeof referenceSchema>;
 
 function listComparisons({ lines, waypoints }: TrackFile, reference: Reference): Comparison[] {
   const { trackPointCount, routePointCount, trackLengthM, routeLengthM, waypointCount } = reference;
@@ -48,7 +48,10 @@ export const corpusSet: CorpusSet = {
   requiredPaths: ['tracks/manifest.json'],
   async checkSet(corpusDirectory) {
     const directory = path.join(corpusDirectory, 'tracks');
-    const { files } = manifestSchema.parse(JSON.parse(await readFile(path.join(directory, 'manifest.json'), 'utf8')));
+    const { files } = v.parse(
+      manifestSchema,
+      JSON.parse(await readFile(path.join(directory, 'manifest.json'), 'utf8')),
+    );
     return Promise.all(
       files.map(async ({ file, reference }) => checkFile(file, await readFile(path.join(directory, file)), reference)),
     );

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { UploadError, type ApiCredentials, type LinkedAccount } from '../../services/activity-uploader';
 import type { Clock } from '../../services/clock';
 import type { HttpClient } from '../../services/http-client';
@@ -22,11 +22,11 @@ interface StravaLink extends ApiCredentials, LinkedAccount {
 const LINK_KEY = 'strava.link';
 const EXPIRY_MARGIN_MS = 5 * 60_000;
 
-const tokenSchema = z.object({
-  access_token: z.string(),
-  refresh_token: z.string(),
-  expires_at: z.number(),
-  athlete: z.object({ firstname: z.string().nullish(), lastname: z.string().nullish() }).nullish(),
+const tokenSchema = v.object({
+  access_token: v.string(),
+  refresh_token: v.string(),
+  expires_at: v.number(),
+  athlete: v.nullish(v.object({ firstname: v.nullish(v.string()), lastname: v.nullish(v.string()) })),
 });
 
 /** Owns the credentials and tokens, which are one value in secure storage. */

@@ -1,12 +1,12 @@
 import { convertHtmlToText } from '@tarnway/core/text/html-text';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { UploadError } from '../../services/activity-uploader';
 import type { HttpResponse } from '../../services/http-client';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 const MAX_DETAIL_LENGTH = 300;
 
-const faultSchema = z.object({ message: z.string().nullish(), error: z.string().nullish() });
+const faultSchema = v.object({ message: v.nullish(v.string()), error: v.nullish(v.string()) });
 
 /** Returns undefined for a body that is not JSON, such as the error page of a proxy. */
 function parseJsonBody({ body }: HttpResponse): unknown {
@@ -23,16 +23,16 @@ export function createRefusalError(explanation: string): UploadError {
 }
 
 export function readErrorText(response: HttpResponse): string | null {
-  const fault = faultSchema.safeParse(parseJsonBody(response)).data;
-  return fault?.error ?? fault?.message ?? null;
+  const { success, output: fault } = v.safeParse(faultSchema, parseJsonBody(response));
+  return success ? (fault.error ?? fault.message ?? null) : null;
 }
 
 /** Returns the body of a successful response, and throws an `UploadError` for any other. */
-export function parseResponse<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
+export function parseResponse<Body>(response: HttpResponse, schema: v.GenericSchema<Body>): Body {
   const { status } = response;
   if (status === 429) throw new UploadError('rateLimited');
   if (status >= 400 && status < 500) throw createRefusalError(readErrorText(response) ?? `HTTP ${status}`);
-  const result = schema.safeParse(parseJsonBody(response));
+  const result = v.safeParse(schema, parseJsonBody(response));
   if (status >= 300 || !result.success) throw new UploadError('siteFailure', `HTTP ${status}`);
-  return result.data;
+  return result.output;
 }

@@ -1,6 +1,6 @@
 import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
 import type { ActivityType } from '@tarnway/core/track/types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ActivityUpload, ActivityUploader } from '../../services/activity-uploader';
 import type { Clock } from '../../services/clock';
 import { HttpError, type HttpRequest, type HttpResponse } from '../../services/http-client';
@@ -20,7 +20,7 @@ const DUPLICATE_PATTERN = /duplicate of (?:activity |<a href=['"]\/activities\/)
 /** Reads the id from the text, because `JSON.parse` rounds integers above 2^53. */
 const ACTIVITY_ID_PATTERN = /"activity_id"\s*:\s*(\d+)/;
 
-const uploadSchema = z.object({ id_str: z.string().regex(/^\d+$/) });
+const uploadSchema = v.object({ id_str: v.pipe(v.string(), v.digits()) });
 
 /** Expo's fetch cannot send a `FormData` file part from memory. */
 function buildMultipartBody({ externalId, name, type, gpx }: ActivityUpload, boundary: string): string {

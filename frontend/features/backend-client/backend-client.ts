@@ -1,5 +1,5 @@
 import { hasDurationElapsed } from '@tarnway/core/math/elapsed-time';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { HttpError, type HttpRequest } from '../../services/http-client';
 import type { FeatureContext } from '../feature-context';
 
@@ -20,9 +20,9 @@ export class BackendError extends Error {
 }
 
 /** A Wi-Fi login page can answer with status 200, so only a body that matches `schema` counts as success. */
-function parseBody<Schema extends z.ZodType>(body: Uint8Array, schema: Schema): z.infer<Schema> {
+function parseBody<Schema extends v.GenericSchema>(body: Uint8Array, schema: Schema): v.InferOutput<Schema> {
   try {
-    return schema.parse(body.length > 0 ? JSON.parse(new TextDecoder().decode(body)) : undefined);
+    return v.parse(schema, body.length > 0 ? JSON.parse(new TextDecoder().decode(body)) : undefined);
   } catch (cause) {
     throw new BackendError(null, { cause });
   }
@@ -40,7 +40,7 @@ export function createBackendClient({ services, scheduler }: FeatureContext, tim
   });
 
   /** Rejects with `BackendError` unless the response is a success that matches `responseSchema`. */
-  async function sendRequest<Schema extends z.ZodType>(request: BackendRequest, responseSchema: Schema) {
+  async function sendRequest<Schema extends v.GenericSchema>(request: BackendRequest, responseSchema: Schema) {
     const { method, path, token, body, signal } = request;
     if (configuration.backendUrl === null) throw new BackendError(null);
     const abortController = new AbortController();

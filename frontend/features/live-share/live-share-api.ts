@@ -5,7 +5,7 @@ import {
   type Position,
 } from '@tarnway/core/api/live-share';
 import type { Fix } from '@tarnway/core/track/types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { BackendError, createBackendClient } from '../backend-client/backend-client';
 import type { FeatureContext } from '../feature-context';
 import type { LiveSession } from './live-share-state';
@@ -47,7 +47,7 @@ export function createLiveShareApi(context: FeatureContext) {
     },
 
     async deleteSession({ id, token }: Pick<LiveSession, 'id' | 'token'>): Promise<void> {
-      await sendRequest({ method: 'DELETE', path: `/live/${id}`, token }, z.undefined());
+      await sendRequest({ method: 'DELETE', path: `/live/${id}`, token }, v.undefined());
     },
   };
 }

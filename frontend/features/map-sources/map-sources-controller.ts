@@ -3,6 +3,7 @@ import { isSourceLocked } from '@tarnway/core/tiles/map-source';
 import type { MapSource } from '@tarnway/core/tiles/types';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import * as v from 'valibot';
 import { createStoredValue, type CommitWrite } from '../../database/stored-value';
 import type { FeatureContext } from '../feature-context';
 import { createSourcePreviews } from './source-previews';
@@ -61,7 +62,7 @@ export async function createMapSourcesController({ services, database, settings 
 
   /** Resolves to the id of the new source. */
   async function addCustomSource(fields: Omit<CustomSource, 'id'>): Promise<string> {
-    const source = customSourceSchema.parse({ ...fields, id: services.generateId() });
+    const source = v.parse(customSourceSchema, { ...fields, id: services.generateId() });
     await updateCustomSources((current) => [...current, source]);
     return source.id;
   }
@@ -74,7 +75,7 @@ export async function createMapSourcesController({ services, database, settings 
 
   /** Adds the sources of a backup, except those whose id exists. Rejects and adds none if one is invalid. */
   async function restoreCustomSources(candidates: readonly unknown[], commitWrite?: CommitWrite): Promise<void> {
-    const restored = customSourceSchema.array().parse(candidates);
+    const restored = v.parse(v.array(customSourceSchema), candidates);
     await updateCustomSources(
       (current) =>
         [...current, ...restored].filter((source, index, all) => all.findIndex(({ id }) => id === source.id) === index),

@@ -4,8 +4,9 @@ import { MAX_NAME_LENGTH } from '@tarnway/core/text/name';
 import { detectTileFormat, MAX_TILE_BYTE_COUNT } from '@tarnway/core/tiles/tile-image';
 import { mergeColumnRanges } from '@tarnway/core/tiles/tile-range';
 import type { TileAddress, TileRange } from '@tarnway/core/tiles/types';
+import { createIntegerSchema } from '@tarnway/core/validation/schemas';
 import { t } from 'i18next';
-import { z as zod } from 'zod';
+import * as v from 'valibot';
 import type { offlinePacks } from '../../i18n/en/offline-packs';
 import type { PickedFile } from '../../services/file-picker';
 import type { MbtilesReader } from '../../services/mbtiles-reader';
@@ -16,9 +17,10 @@ const SQLITE_HEADER = 'SQLite format 3\0';
 const MAX_ZOOM = 22;
 const VECTOR_FORMAT_PATTERN = /pbf|mvt|mlt|vector/i;
 
-const addressRowSchema = zod
-  .tuple([zod.int().min(0).max(MAX_ZOOM), zod.int().min(0), zod.int().min(0)])
-  .refine(([zoom, column, row]) => column < 2 ** zoom && row < 2 ** zoom);
+const addressRowSchema = v.pipe(
+  v.tuple([createIntegerSchema(0, MAX_ZOOM), createIntegerSchema(0), createIntegerSchema(0)]),
+  v.check(([zoom, column, row]) => column < 2 ** zoom && row < 2 ** zoom),
+);
 
 export function createImportError(code: keyof typeof offlinePacks.import.errors, cause?: unknown): UserError {
   return new UserError(t(`offlinePacks.import.errors.${code}`), { cause });
@@ -63,14 +65,13 @@ export async function openMbtilesFile(reader: MbtilesReader, file: PickedFile) {
   async function readTileRanges(): Promise<[TileRange, ...TileRange[]]> {
     if (!(await hasTable('tiles'))) throw createImportError('notMbtiles');
     if (VECTOR_FORMAT_PATTERN.test(await readMetadata('format'))) throw createImportError('vector');
-    const rows = await queryRows(
+    const rows: unknown[] = await queryRows(
       `SELECT zoom_level, tile_column, tile_row FROM tiles LIMIT ${MAX_PACK_TILE_COUNT + 1}`,
     );
     if (rows.length > MAX_PACK_TILE_COUNT) throw createImportError('tooManyTiles');
-    const { data: addresses, error } = addressRowSchema.array().safeParse(rows);
-    if (error) throw createImportError('damaged', error);
+    if (!v.is(v.array(addressRowSchema), rows)) throw createImportError('damaged');
     const [firstRange, ...otherRanges] = mergeColumnRanges(
-      addresses.map(([z, x, row]) => ({ z, minX: x, maxX: x, minY: flipRow(z, row), maxY: flipRow(z, row) })),
+      rows.map(([z, x, row]) => ({ z, minX: x, maxX: x, minY: flipRow(z, row), maxY: flipRow(z, row) })),
     );
     if (!firstRange) throw createImportError('empty');
     return [firstRange, ...otherRanges];

@@ -1,5 +1,7 @@
+import { parseInput } from '@tarnway/core/validation/parse-input';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import { createStoredValue, type CommitWrite } from '../../database/stored-value';
 import type { Configuration } from '../../services/configuration';
@@ -9,7 +11,7 @@ export type SettingsController = Awaited<ReturnType<typeof createSettingsControl
 
 export async function createSettingsController(database: Database, configuration: Configuration) {
   const storedSettings = createStoredValue<Partial<Settings>>(database, 'settings');
-  const defaults = settingsSchema.parse({ units: configuration.defaultUnits });
+  const defaults = v.parse(settingsSchema, { units: configuration.defaultUnits });
   const initialSettings = { ...defaults, ...(await storedSettings.readValue()) };
   const store = createStore<Settings>(() => initialSettings);
   const enqueueUpdate = pLimit(1);
@@ -17,7 +19,8 @@ export async function createSettingsController(database: Database, configuration
   /** Stores `changes`, then publishes them. Rejects and changes nothing if a value is outside its range. */
   function updateSettings(changes: Partial<Settings>, commitWrite?: CommitWrite): Promise<void> {
     return enqueueUpdate(async () => {
-      await storedSettings.writeValue(settingsSchema.parse({ ...store.getState(), ...changes }), commitWrite);
+      const settings = parseInput(settingsSchema, { ...store.getState(), ...changes }, 'invalid settings:');
+      await storedSettings.writeValue(settings, commitWrite);
       store.setState(changes);
     });
   }

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { createIntegerSchema } from '@tarnway/core/validation/schemas';
+import * as v from 'valibot';
 
 export const SETTING_RANGES = {
   gpsIntervalS: { minimum: 1, maximum: 30 },
@@ -9,29 +10,37 @@ export const SETTING_RANGES = {
 } as const;
 
 function createRangeSchema(name: keyof typeof SETTING_RANGES) {
-  return z.int().min(SETTING_RANGES[name].minimum).max(SETTING_RANGES[name].maximum);
+  return createIntegerSchema(SETTING_RANGES[name].minimum, SETTING_RANGES[name].maximum);
 }
 
 /** Every field has a default, so that settings stored by an earlier version stay valid. */
-export const settingsSchema = z.object({
-  units: z.enum(['metric', 'imperial']).default('metric'),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  gpsIntervalS: createRangeSchema('gpsIntervalS').default(1),
-  isBatterySaverEnabled: z.boolean().default(false),
-  offRouteM: createRangeSchema('offRouteM').default(50),
-  poiRadiusM: createRangeSchema('poiRadiusM').default(100),
-  isAlertSoundEnabled: z.boolean().default(true),
-  isAlertVibrationEnabled: z.boolean().default(true),
-  isSpeechEnabled: z.boolean().default(false),
-  isKeepScreenOnEnabled: z.boolean().default(false),
+export const settingsSchema = v.object({
+  units: v.optional(v.picklist(['metric', 'imperial']), 'metric'),
+  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  gpsIntervalS: v.optional(createRangeSchema('gpsIntervalS'), 1),
+  isBatterySaverEnabled: v.optional(v.boolean(), false),
+  offRouteM: v.optional(createRangeSchema('offRouteM'), 50),
+  poiRadiusM: v.optional(createRangeSchema('poiRadiusM'), 100),
+  isAlertSoundEnabled: v.optional(v.boolean(), true),
+  isAlertVibrationEnabled: v.optional(v.boolean(), true),
+  isSpeechEnabled: v.optional(v.boolean(), false),
+  isKeepScreenOnEnabled: v.optional(v.boolean(), false),
   /** Null selects the default source of the catalog. */
-  mapSourceId: z.string().nullable().default(null),
-  mapOrientation: z.enum(['northUp', 'courseUp']).default('northUp'),
-  wheelCircumferenceMm: createRangeSchema('wheelCircumferenceMm').default(2105),
-  maxHeartRateBpm: createRangeSchema('maxHeartRateBpm').default(190),
-  northReference: z.enum(['true', 'magnetic']).default('true'),
-  dashboardTiles: z.array(z.string()).default(['speed', 'duration', 'distance', 'elevation', 'ascent', 'hr', 'sunset']),
-  subscriptionActive: z.boolean().default(false),
+  mapSourceId: v.optional(v.nullable(v.string()), null),
+  mapOrientation: v.optional(v.picklist(['northUp', 'courseUp']), 'northUp'),
+  wheelCircumferenceMm: v.optional(createRangeSchema('wheelCircumferenceMm'), 2105),
+  maxHeartRateBpm: v.optional(createRangeSchema('maxHeartRateBpm'), 190),
+  northReference: v.optional(v.picklist(['true', 'magnetic']), 'true'),
+  dashboardTiles: v.optional(v.array(v.string()), [
+    'speed',
+    'duration',
+    'distance',
+    'elevation',
+    'ascent',
+    'hr',
+    'sunset',
+  ]),
+  subscriptionActive: v.optional(v.boolean(), false),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;

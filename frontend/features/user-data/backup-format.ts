@@ -1,11 +1,16 @@
 /** The lines of the data file of a backup. docs/backup.md describes them. */
-import { latSchema, lonSchema } from '@tarnway/core/api/common';
-import type { Coordinate } from '@tarnway/core/geo/types';
 import { ROUTE_SOURCES, WAYPOINT_KINDS } from '@tarnway/core/route/types';
 import { customSourceSchema } from '@tarnway/core/tiles/custom-source';
-import { isPointRow, isSampleRow, MAX_TIME_MS, type PointRow, type SampleRow } from '@tarnway/core/track/encoding';
+import { isPointRow, isSampleRow, MAX_TIME_MS } from '@tarnway/core/track/encoding';
 import { ACTIVITY_TYPES } from '@tarnway/core/track/types';
-import { z } from 'zod';
+import {
+  coordinatesSchema,
+  createIntegerSchema,
+  createListSchema,
+  latSchema,
+  lonSchema,
+} from '@tarnway/core/validation/schemas';
+import * as v from 'valibot';
 import { UPLOAD_STATES } from '../../database/schema/uploads';
 import { UPLOAD_SITES } from '../../services/activity-uploader';
 import { settingsSchema } from '../settings/settings-schema';
@@ -15,71 +20,61 @@ export const BACKUP_VERSION = 1;
 
 const MAX_TEXT_LENGTH = 10_000;
 
-const idSchema = z.string().min(1).max(100);
-const textSchema = z.string().max(MAX_TEXT_LENGTH);
-const timeSchema = z.number().min(-MAX_TIME_MS).max(MAX_TIME_MS);
-
-function isCoordinate(value: unknown): boolean {
-  if (!Array.isArray(value) || value.length > 3 || !value.every(Number.isFinite)) return false;
-  return Math.abs(value[0]) <= 180 && Math.abs(value[1]) <= 90;
-}
-
-/** For bulk data, where a zod schema for each number takes longer than all other steps of a restore. */
-function createListSchema<Item>(isItem: (value: unknown) => boolean) {
-  return z.custom<Item[]>((value) => Array.isArray(value) && value.every(isItem));
-}
+const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100));
+const textSchema = v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH));
+const timeSchema = v.pipe(v.number(), v.minValue(-MAX_TIME_MS), v.maxValue(MAX_TIME_MS));
 
 /** A subscription belongs to a store account, so a backup can neither carry nor grant it. */
-export const backupSettingsSchema = settingsSchema.omit({ subscriptionActive: true });
+export const backupSettingsSchema = v.omit(settingsSchema, ['subscriptionActive']);
 
-export const headerLineSchema = z.object({ kind: z.literal('tarnway-backup'), version: z.int().positive() });
+export const headerLineSchema = v.object({ kind: v.literal('tarnway-backup'), version: createIntegerSchema(1) });
 
-const uploadSchema = z.object({
-  site: z.enum(UPLOAD_SITES),
-  state: z.enum(UPLOAD_STATES),
-  remoteId: z.string().nullable(),
-  error: z.string().nullable(),
+const uploadSchema = v.object({
+  site: v.picklist(UPLOAD_SITES),
+  state: v.picklist(UPLOAD_STATES),
+  remoteId: v.nullable(v.string()),
+  error: v.nullable(v.string()),
 });
 
-const waypointSchema = z.object({
+const waypointSchema = v.object({
   id: idSchema,
-  routeId: idSchema.nullable(),
+  routeId: v.nullable(idSchema),
   name: textSchema,
-  kind: z.enum(WAYPOINT_KINDS),
+  kind: v.picklist(WAYPOINT_KINDS),
   note: textSchema,
   lat: latSchema,
   lon: lonSchema,
 });
 
-export const contentLineSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('preferences'), settings: backupSettingsSchema, mapSources: customSourceSchema.array() }),
-  z.object({
-    kind: z.literal('activity'),
+export const contentLineSchema = v.variant('kind', [
+  v.object({ kind: v.literal('preferences'), settings: backupSettingsSchema, mapSources: v.array(customSourceSchema) }),
+  v.object({
+    kind: v.literal('activity'),
     id: idSchema,
     name: textSchema,
-    type: z.enum(ACTIVITY_TYPES),
+    type: v.picklist(ACTIVITY_TYPES),
     startedAtMs: timeSchema,
-    timeOriginMs: timeSchema.int(),
-    uploads: uploadSchema.array().max(UPLOAD_SITES.length),
+    timeOriginMs: v.pipe(timeSchema, v.integer()),
+    uploads: v.pipe(v.array(uploadSchema), v.maxLength(UPLOAD_SITES.length)),
   }),
-  z.object({
-    kind: z.literal('rows'),
-    points: createListSchema<PointRow>(isPointRow),
-    samples: createListSchema<SampleRow>(isSampleRow),
+  v.object({
+    kind: v.literal('rows'),
+    points: createListSchema(isPointRow),
+    samples: createListSchema(isSampleRow),
   }),
-  z.object({
-    kind: z.literal('route'),
+  v.object({
+    kind: v.literal('route'),
     id: idSchema,
     name: textSchema,
-    source: z.enum(ROUTE_SOURCES),
-    originKey: textSchema.nullable(),
+    source: v.picklist(ROUTE_SOURCES),
+    originKey: v.nullable(textSchema),
     createdAtMs: timeSchema,
-    segmentStartIndexes: z.int().array(),
+    segmentStartIndexes: v.array(createIntegerSchema(0)),
   }),
-  z.object({ kind: z.literal('coordinates'), coordinates: createListSchema<Coordinate>(isCoordinate) }),
-  z.object({ kind: z.literal('waypoint'), waypoint: waypointSchema }),
-  z.object({ kind: z.literal('end') }),
+  v.object({ kind: v.literal('coordinates'), coordinates: coordinatesSchema }),
+  v.object({ kind: v.literal('waypoint'), waypoint: waypointSchema }),
+  v.object({ kind: v.literal('end') }),
 ]);
 
-export type BackupLine = z.infer<typeof headerLineSchema> | z.infer<typeof contentLineSchema>;
+export type BackupLine = v.InferOutput<typeof headerLineSchema> | v.InferOutput<typeof contentLineSchema>;
 export type LineOfKind<Kind extends BackupLine['kind']> = Extract<BackupLine, { kind: Kind }>;

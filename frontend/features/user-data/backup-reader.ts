@@ -3,6 +3,8 @@ import { parseJsonLines } from '@tarnway/core/backup/json-lines';
 import { findZipEntry } from '@tarnway/core/backup/zip-directory';
 import { readZipEntry } from '@tarnway/core/backup/zip-reader';
 import type { ByteSource, ProgressCallback } from '@tarnway/core/formats/types';
+import { describeIssues } from '@tarnway/core/validation/parse-input';
+import * as v from 'valibot';
 import {
   BACKUP_VERSION,
   contentLineSchema,
@@ -13,8 +15,8 @@ import {
 } from './backup-format';
 
 function assertHeader(value: unknown): void {
-  const { data: header } = headerLineSchema.safeParse(value);
-  if (!header) throw new BackupError('damaged', `${DATA_FILE_NAME} does not start with a header line`);
+  const { success, output: header } = v.safeParse(headerLineSchema, value);
+  if (!success) throw new BackupError('damaged', `${DATA_FILE_NAME} does not start with a header line`);
   if (header.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion', `version must be at most ${BACKUP_VERSION}, got ${header.version}`);
   }
@@ -32,8 +34,8 @@ export async function openBackup(source: ByteSource, onProgress: ProgressCallbac
   async function readNextLine(): Promise<BackupLine | null> {
     const { done, value } = await values.next();
     if (done) return null;
-    const { data: line, error } = contentLineSchema.safeParse(value);
-    if (error) throw new BackupError('damaged', `invalid line: ${error.message}`);
+    const { output: line, issues } = v.safeParse(contentLineSchema, value, { abortEarly: true });
+    if (issues) throw new BackupError('damaged', `line has an invalid ${describeIssues(issues)}`);
     return line;
   }
 

@@ -4,6 +4,7 @@ import { encodePoint, encodeSample } from '@tarnway/core/track/encoding';
 import { mergeRecordPages } from '@tarnway/core/track/merge-records';
 import { isTrackPoint } from '@tarnway/core/track/types';
 import { t } from 'i18next';
+import * as v from 'valibot';
 import { createTrackRepository, type Activity } from '../../database/track-repository';
 import { createUploadRepository } from '../../database/upload-repository';
 import { UserError } from '../errors/user-error';
@@ -62,7 +63,7 @@ export async function* generateBackupLines(
   content: BackupContent,
 ): AsyncGenerator<BackupLine> {
   yield { kind: 'tarnway-backup', version: BACKUP_VERSION };
-  const settings = backupSettingsSchema.parse(context.settings.store.getState());
+  const settings = v.parse(backupSettingsSchema, context.settings.store.getState());
   yield { kind: 'preferences', settings, mapSources: content.mapSources };
   for (const activity of content.activities) yield* generateActivityLines(context, activity);
   for (const route of content.routes) yield* generateRouteLines(context, route);

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { captureRef } from 'react-native-view-shot';
 import { createStore } from 'zustand/vanilla';
+import * as v from 'valibot';
 import { createSliderProps } from '../../components/chart/ChartScrubber';
 import { AppProviders } from '../../contexts/AppProviders';
 import { settingsSchema } from '../../features/settings/settings-schema';
@@ -38,7 +39,7 @@ const ACTIVITY = {
 
 function renderInApp(element) {
   const runtime = {
-    settings: { store: createStore(() => settingsSchema.parse({})) },
+    settings: { store: createStore(() => v.parse(settingsSchema, {})) },
     deviceStore: createStore(() => ({ isForeground: true })),
     toasts: createToastController(),
     services: { fileStorage: createMemoryFileStorage() },

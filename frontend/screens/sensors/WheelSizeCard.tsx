@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
@@ -24,10 +25,11 @@ function WheelSizeSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const [circumferenceMm, setCircumferenceMm] = useSetting('wheelCircumferenceMm');
   const [text, setText] = useState(String(circumferenceMm));
-  const enteredMm = settingsSchema.shape.wheelCircumferenceMm.safeParse(Number(text)).data;
+  const enteredMm = Number(text);
+  const isValid = v.is(settingsSchema.entries.wheelCircumferenceMm, enteredMm);
 
   function saveCircumference() {
-    if (enteredMm === undefined) return;
+    if (!isValid) return;
     setCircumferenceMm(enteredMm);
     onClose();
   }
@@ -38,20 +40,13 @@ function WheelSizeSheet({ onClose }: { onClose(): void }) {
       title={t('sensors.wheel.title')}
       description={t('sensors.wheel.description')}
       onClose={onClose}
-      footer={
-        <Button
-          isFlexible
-          label={t('common.actions.save')}
-          isDisabled={enteredMm === undefined}
-          onPress={saveCircumference}
-        />
-      }
+      footer={<Button isFlexible label={t('common.actions.save')} isDisabled={!isValid} onPress={saveCircumference} />}
     >
       <TextField
         label={t('sensors.wheel.circumference')}
         inputMode="numeric"
         value={text}
-        error={enteredMm === undefined ? t('sensors.wheel.outOfRange', SETTING_RANGES.wheelCircumferenceMm) : null}
+        error={isValid ? null : t('sensors.wheel.outOfRange', SETTING_RANGES.wheelCircumferenceMm)}
         onChangeText={setText}
       />
       <InsetList>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
@@ -23,13 +24,13 @@ export function StravaLinkScreen() {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const siteName = t('uploads.siteNames.strava');
-  const { data: credentials, error: validationError } = stravaCredentialsSchema.safeParse(fields);
+  const validation = v.safeParse(stravaCredentialsSchema, fields);
 
   const [linkStrava, isLinking] = useAsyncAction(async () => {
     setIsSubmitted(true);
     setFailureMessage(null);
     try {
-      if (!credentials || !(await uploads.linkSite('strava', credentials))) return;
+      if (!validation.success || !(await uploads.linkSite('strava', validation.output))) return;
       toasts.showToast({ message: t('uploads.linkedToast', { siteName }) });
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
@@ -38,7 +39,7 @@ export function StravaLinkScreen() {
   });
 
   function getFieldProps(name: keyof ApiCredentials) {
-    const isInvalid = isSubmitted && validationError?.issues.some(({ path }) => path[0] === name);
+    const isInvalid = isSubmitted && validation.issues?.some((issue) => v.getDotPath(issue) === name);
     return {
       label: t(`uploads.strava.${name}`),
       value: fields[name],
