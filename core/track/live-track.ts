@@ -4,6 +4,8 @@ import type { Coordinate } from '../geo/types';
 import type { SeriesPoint, TrackPoint } from './types';
 
 const MAX_TAIL_COORDINATE_COUNT = 100;
+/** The map receives a changed line in full, so a line of this length is not extended. */
+const FULL_LINE_COORDINATE_COUNT = 150;
 const MAX_HISTORY_COORDINATE_COUNT = 3000;
 /** Below the limit, so that the history is simplified rarely. */
 const SIMPLIFIED_HISTORY_COORDINATE_COUNT = 2400;
@@ -16,7 +18,7 @@ export interface LiveTrack {
   pointCount: number;
   lastPoint: TrackPoint | null;
   distanceM: number;
-  /** Simplified lines. Their identity changes only when `tail` is full or its segment ends. */
+  /** Simplified lines. `tail` joins them when it is full or its segment ends, which changes only the last one. */
   history: Coordinate[][];
   /** The latest positions in full detail. */
   tail: Coordinate[];
@@ -38,15 +40,20 @@ function isSameCoordinate(first: Coordinate | undefined, second: Coordinate | un
   return first?.[0] === second?.[0] && first?.[1] === second?.[1];
 }
 
+/** Extends the last of `lines` if `line` starts at its end. */
+function appendLine(lines: Coordinate[][], line: Coordinate[]): Coordinate[][] {
+  const lastLine = lines.at(-1) ?? [];
+  if (!isSameCoordinate(lastLine.at(-1), line[0])) return [...lines, line];
+  return [...lines.slice(0, -1), lastLine.concat(line.slice(1))];
+}
+
 function appendToHistory(history: Coordinate[][], tail: Coordinate[]): Coordinate[][] {
   if (tail.length < 2) return history;
-  const simplifiedTail = simplifyLine(tail, TAIL_TOLERANCE_M);
-  const lastLine = history.at(-1) ?? [];
-  const lines = isSameCoordinate(lastLine.at(-1), tail[0])
-    ? [...history.slice(0, -1), lastLine.concat(simplifiedTail.slice(1))]
-    : [...history, simplifiedTail];
-  const isOverLimit = lines.flat().length > MAX_HISTORY_COORDINATE_COUNT;
-  return isOverLimit ? simplifySegments(lines, SIMPLIFIED_HISTORY_COORDINATE_COUNT) : lines;
+  const line = simplifyLine(tail, TAIL_TOLERANCE_M);
+  const isLastLineFull = (history.at(-1)?.length ?? 0) >= FULL_LINE_COORDINATE_COUNT;
+  const lines = isLastLineFull ? [...history, line] : appendLine(history, line);
+  if (lines.flat().length <= MAX_HISTORY_COORDINATE_COUNT) return lines;
+  return simplifySegments(lines.reduce(appendLine, []), SIMPLIFIED_HISTORY_COORDINATE_COUNT);
 }
 
 function extendLines({ history, tail, lastPoint }: LiveTrack, point: TrackPoint): Pick<LiveTrack, 'history' | 'tail'> {

@@ -63,7 +63,7 @@ export interface MapViewHandle {
 }
 
 /** The map only draws. It fills its parent. */
-export interface MapViewProps extends Required<MapOverlay> {
+export interface MapViewProps extends Required<Omit<MapOverlay, 'lines'>> {
   ref?: Ref<MapViewHandle>;
   size: MapSize;
   /** The height that other views cover at the bottom. Google's and Apple's terms require their logo to stay visible. */
@@ -71,6 +71,8 @@ export interface MapViewProps extends Required<MapOverlay> {
   initialCamera: MapCamera;
   /** Bottom first, above the blank grid that the map draws itself. */
   tileLayers: readonly TileLayer[];
+  /** Bottom first. A group that keeps its identity costs no rendering, however many lines it has. */
+  lineGroups: readonly (readonly MapLine[])[];
   isInteractive: boolean;
   /** Called after each camera movement. */
   onCameraChange(camera: MapCamera): void;

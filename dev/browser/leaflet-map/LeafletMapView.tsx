@@ -68,7 +68,7 @@ export function LeafletMapView({
   initialCamera,
   tileLayers,
   polygons,
-  lines,
+  lineGroups,
   markers,
   isInteractive,
   ...events
@@ -144,7 +144,7 @@ export function LeafletMapView({
       {polygons.map((polygon) => (
         <LeafletPolygon key={polygon.id} map={map} polygon={polygon} />
       ))}
-      {lines.map((line, index) => (
+      {lineGroups.flat().map((line, index) => (
         <LeafletLine key={line.id} map={map} zIndex={index} line={line} />
       ))}
       {markers.map((marker, index) => (

@@ -57,7 +57,7 @@ function renderMap(initialProps = {}) {
     bottomInset: 0,
     isInteractive: true,
     onCameraChange: jest.fn(),
-    ...{ tileLayers: [], polygons: [], lines: [], markers: [], ...initialProps },
+    ...{ tileLayers: [], polygons: [], lineGroups: [], markers: [], ...initialProps },
   };
   render(<NativeMapView {...props} />);
   return {
@@ -109,13 +109,13 @@ describe('tiles', () => {
   });
 
   it('gives tiles negative and lines positive zIndex values that ascend', () => {
-    renderReadyMap({ tileLayers: [PACK_LAYER, ONLINE_LAYER], lines: [TRACK] });
+    renderReadyMap({ tileLayers: [PACK_LAYER, ONLINE_LAYER], lineGroups: [[TRACK]] });
 
     expect(listProps(/UrlTile|Polyline/).map((props) => props.zIndex)).toEqual([-3, -2, -1, 1, 2]);
   });
 
   it('mounts the track again after a new tile layer', () => {
-    const map = renderReadyMap({ tileLayers: [PACK_LAYER], lines: [TRACK] });
+    const map = renderReadyMap({ tileLayers: [PACK_LAYER], lineGroups: [[TRACK]] });
 
     map.updateProps({ tileLayers: [PACK_LAYER, ONLINE_LAYER] });
 
@@ -125,15 +125,15 @@ describe('tiles', () => {
 
 describe('lines and markers', () => {
   it('draws dashes with butt caps', () => {
-    renderReadyMap({ lines: [{ ...TRACK, style: 'dashed' }] });
+    renderReadyMap({ lineGroups: [[{ ...TRACK, style: 'dashed' }]] });
 
     expect(listProps('Polyline')).toMatchObject([{ lineDashPattern: [6, 6], lineCap: 'butt' }]);
   });
 
   it('does not render a line again while its coordinates are unchanged', () => {
-    const map = renderReadyMap({ lines: [TRACK] });
+    const map = renderReadyMap({ lineGroups: [[TRACK]] });
 
-    map.updateProps({ lines: [{ ...TRACK }] });
+    map.updateProps({ lineGroups: [[{ ...TRACK }]] });
 
     expect(mapLog.renderCount).toBe(0);
   });

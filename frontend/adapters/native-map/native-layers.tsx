@@ -20,6 +20,8 @@ import { toLatLng } from './region';
 
 /** Selects the library's own tile loader, which reads `file://` URIs, and never scales the grid. */
 const GRID_MAX_NATIVE_ZOOM = 22;
+/** Each group has its own range of zIndex values, so that a new line does not change the lines of later groups. */
+const LINE_INDEXES_PER_GROUP = 100_000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toLatLngs(coordinates: readonly Coordinate[]) {
@@ -96,6 +98,11 @@ const NativeLine = memo(function NativeLine(line: MapLine & { index: number }) {
   );
 });
 
+const NativeLineGroup = memo(function NativeLineGroup(props: { lines: readonly MapLine[]; groupIndex: number }) {
+  const firstIndex = props.groupIndex * LINE_INDEXES_PER_GROUP;
+  return props.lines.map((line, index) => <NativeLine key={line.id} {...line} index={firstIndex + index} />);
+});
+
 /** The top marker takes a tap even on its transparent parts, so pressable markers lie above decorative ones. */
 function getMarkerZIndex({ isOnTop, onPress }: MapMarker): number {
   if (isOnTop) return 2;
@@ -139,9 +146,11 @@ const NativeMarker = memo(function NativeMarker({ marker, screenRotationDeg }: N
   );
 });
 
-type NativeLayersProps = Pick<MapViewProps, 'tileLayers' | 'polygons' | 'lines' | 'markers'> & { headingDeg: number };
+type NativeLayersProps = Pick<MapViewProps, 'tileLayers' | 'polygons' | 'lineGroups' | 'markers'> & {
+  headingDeg: number;
+};
 
-export function NativeLayers({ tileLayers, polygons, lines, markers, headingDeg }: NativeLayersProps) {
+export function NativeLayers({ tileLayers, polygons, lineGroups, markers, headingDeg }: NativeLayersProps) {
   return (
     <>
       {/* Apple Maps draws the newest overlay on top, so a change of the tiles remounts all overlays in order. */}
@@ -150,8 +159,8 @@ export function NativeLayers({ tileLayers, polygons, lines, markers, headingDeg 
         {polygons.map((polygon) => (
           <NativePolygon key={polygon.id} polygon={polygon} />
         ))}
-        {lines.map((line, index) => (
-          <NativeLine key={line.id} {...line} index={index} />
+        {lineGroups.map((lines, groupIndex) => (
+          <NativeLineGroup key={groupIndex} lines={lines} groupIndex={groupIndex} />
         ))}
       </Fragment>
       {markers.map((marker) => (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTileLayers } from '../../hooks/useTileLayers';
-import type { MapOverlay, MapViewHandle, MapViewport, MapViewProps } from '../../services/map-view';
+import type { MapLine, MapOverlay, MapViewHandle, MapViewport, MapViewProps } from '../../services/map-view';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/tokens';
 import { Column } from '../Flex';
 import { Attribution } from './Attribution';
@@ -16,6 +16,7 @@ import { usePositionOverlay } from './usePositionOverlay';
 /** The margin around framed bounds, as a fraction of the map's shorter side. */
 const FIT_PADDING_RATIO = 0.14;
 const MIN_FREE_HEIGHT = 64;
+const NO_LINES: readonly MapLine[] = [];
 
 export interface MapCanvasProps extends Pick<MapViewProps, 'ref' | 'onUserPan' | 'onPress' | 'onLongPress'> {
   /** Frames this box, again whenever its values or the map's size change. Takes precedence over `initialCamera`. */
@@ -111,7 +112,7 @@ export function MapCanvas({
             initialCamera={firstCamera}
             tileLayers={tileLayers}
             polygons={overlays.flatMap((overlay) => overlay.polygons ?? [])}
-            lines={overlays.flatMap((overlay) => overlay.lines ?? [])}
+            lineGroups={overlays.map((overlay) => overlay.lines ?? NO_LINES)}
             markers={overlays.flatMap((overlay) => overlay.markers ?? [])}
             isInteractive={isInteractive}
             onCameraChange={setCamera}

@@ -6,7 +6,7 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 import type { MapViewHandle, MapViewport } from '../../services/map-view';
 import { useGuidanceOverlay } from '../guidance/useGuidanceOverlay';
 import { usePackOutlineOverlay } from '../layers/usePackOutlineOverlay';
-import { useRecordingOverlay } from '../recording/useRecordingOverlay';
+import { useRecordingOverlays } from '../recording/useRecordingOverlays';
 import { useWaypointOverlay } from '../waypoints/useWaypointOverlay';
 import { useFollowCamera } from './useFollowCamera';
 import { useRouteOverview } from './useRouteOverview';
@@ -19,7 +19,7 @@ export function HomeMap({ topInset, children }: { topInset: number; children: Re
   const [isMapReady, setIsMapReady] = useState(false);
   const framedBounds = useStoreValue(mapViewport.store, (state) => state.framedBounds);
   const guidanceOverlay = useGuidanceOverlay();
-  const overlays = [usePackOutlineOverlay(), useWaypointOverlay(), guidanceOverlay, useRecordingOverlay()];
+  const overlays = [usePackOutlineOverlay(), useWaypointOverlay(), guidanceOverlay, ...useRecordingOverlays()];
   useFollowCamera(mapRef, isMapReady);
   useRouteOverview(guidanceOverlay);
 

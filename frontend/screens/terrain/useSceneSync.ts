@@ -6,7 +6,7 @@ import type { MapLine } from '../../services/map-view';
 import type { TerrainViewHandle } from '../../services/terrain-view';
 import type { TileLayer } from '../../services/tile-source';
 import { mapColors } from '../../styles/theme';
-import { useRecordingOverlay } from '../recording/useRecordingOverlay';
+import { useRecordingOverlays } from '../recording/useRecordingOverlays';
 
 /** Sends the tile layers, lines, pins and position to `page`, and afterwards only what changes. */
 export function useSceneSync(
@@ -15,7 +15,7 @@ export function useSceneSync(
   tileLayers: readonly TileLayer[],
 ): void {
   const { lat, lon } = useCurrentFix() ?? {};
-  const trackLines = useRecordingOverlay().lines;
+  const [{ lines: historyLines }, { lines: tailLines }] = useRecordingOverlays();
   const sceneLines = useMemo(
     () => (line ? createSegmentLines('scene', line.segments, { color: mapColors[line.kind] }) : []),
     [line],
@@ -34,9 +34,9 @@ export function useSceneSync(
 
   useEffect(() => {
     if (!page) return;
-    const lines = [...sceneLines, ...(trackLines ?? [])];
+    const lines = [...sceneLines, ...historyLines, ...tailLines];
     const changedLines = lines.filter((mapLine) => !sentCoordinatesRef.current.has(mapLine.coordinates));
     page.sendCommand({ type: 'setLines', lineIds: lines.map((mapLine) => mapLine.id), changedLines });
     sentCoordinatesRef.current = new WeakSet(lines.map((mapLine) => mapLine.coordinates));
-  }, [page, sceneLines, trackLines]);
+  }, [page, sceneLines, historyLines, tailLines]);
 }

@@ -10,16 +10,17 @@ import { mapColors } from '../../styles/theme';
 const LINE_STYLE = { color: mapColors.track };
 
 /** A fix changes only the short tail line, so the map receives the same amount of data however long the track is. */
-export function useRecordingOverlay(): MapOverlay {
+export function useRecordingOverlays() {
   const [history, tail] = useStoreValue(
     useRuntime().recording.store,
     ({ liveTrack }) => [liveTrack.history, liveTrack.tail] as const,
   );
   const start = history[0]?.[0] ?? tail[0];
-  const historyLines = useMemo(() => createSegmentLines('recording', history, LINE_STYLE), [history]);
   const markers = useMemo(() => (start ? [createStartMarker(toLatLon(start), 'recording-start')] : []), [start]);
-  return useMemo(() => {
-    const tailLines = createSegmentLines('recording-tail', tail.length > 1 ? [tail] : [], LINE_STYLE);
-    return { lines: [...historyLines, ...tailLines], markers };
-  }, [historyLines, tail, markers]);
+  const historyLines = useMemo(() => createSegmentLines('recording', history, LINE_STYLE), [history]);
+  const tailLines = useMemo(
+    () => createSegmentLines('recording-tail', tail.length > 1 ? [tail] : [], LINE_STYLE),
+    [tail],
+  );
+  return [{ lines: historyLines, markers }, { lines: tailLines }] as const satisfies MapOverlay[];
 }
