@@ -12,5 +12,8 @@ export const MAX_COMPRESSION_RATIO = 100;
 export const COMPRESSION_ALLOWANCE_BYTE_COUNT = 20_000_000;
 
 export const MAX_LINE_LENGTH = 2_000_000;
-export const MAX_ROUTE_COORDINATE_COUNT = 5_000_000;
+
+/** A restore holds one route, and all waypoints, in memory. */
+export const MAX_ROUTE_COORDINATE_COUNT = 2_000_000;
 export const MAX_TOTAL_WAYPOINT_COUNT = 500_000;
+export const MAX_TOTAL_WAYPOINT_TEXT_LENGTH = 50_000_000;

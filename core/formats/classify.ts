@@ -1,4 +1,5 @@
 import type { WaypointKind } from '../route/types';
+import { normalizeName } from '../text/normalize-text';
 import type { ActivityType } from '../track/types';
 
 const WAYPOINT_KIND_PATTERNS: [WaypointKind, RegExp][] = [
@@ -17,7 +18,7 @@ const ACTIVITY_TYPE_PATTERNS: [ActivityType, RegExp][] = [
 
 /** `category` is the symbol, type or tag that a file gives a waypoint. */
 export function classifyWaypoint(category: string): WaypointKind {
-  const words = category.replace(/_/g, ' ');
+  const words = normalizeName(category).replace(/_/g, ' ');
   return WAYPOINT_KIND_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'poi';
 }
 

@@ -79,6 +79,15 @@ export function createContentBuilder() {
     isSegmentOpen = true;
   }
 
+  function addWaypoints(positions: readonly LatLon[], { name, note, category }: WaypointText): void {
+    if (positions.length === 0) return;
+    if (waypoints.length + positions.length > MAX_WAYPOINT_COUNT) {
+      throw new FileError('tooManyWaypoints', MAX_WAYPOINT_COUNT);
+    }
+    const fields = { name: normalizeName(name), note: normalizeNote(note), kind: classifyWaypoint(category) };
+    for (const { lat, lon } of positions) waypoints.push({ lat, lon, ...fields });
+  }
+
   return {
     /** The caller fills in the other fields of the result. A line that gets no point is dropped. */
     startLine(kind: FileLine['kind']): FileLine {
@@ -109,16 +118,8 @@ export function createContentBuilder() {
       line.points.push(point);
       return point;
     },
-    addWaypoint({ lat, lon }: LatLon, { name, note, category }: WaypointText): void {
-      if (waypoints.length === MAX_WAYPOINT_COUNT) throw new FileError('tooManyWaypoints', MAX_WAYPOINT_COUNT);
-      waypoints.push({
-        lat,
-        lon,
-        name: normalizeName(name),
-        note: normalizeNote(note),
-        kind: classifyWaypoint(category),
-      });
-    },
+    addWaypoints,
+    addWaypoint: (position: LatLon, text: WaypointText) => addWaypoints([position], text),
     buildContent(documentName = ''): FileContent {
       for (const builtLine of lines) {
         builtLine.name = normalizeName(builtLine.name);

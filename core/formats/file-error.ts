@@ -17,6 +17,7 @@ type FileErrorCode =
   | 'tooManyPoints'
   | 'tooManyWaypoints'
   | 'tooManySegments'
+  | 'tooManyValues'
   | 'tooDeep';
 
 /** The refusal of a file. `detail` is the offending value or the exceeded limit. */

@@ -14,8 +14,10 @@ type JsonMembers = Map<string, unknown>;
 
 /** Keys are in lower case: GIS programs export `NAME` and `Name`. A value that is no object has no members. */
 function getMembers(value: unknown): JsonMembers {
-  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
-  return new Map(isObject ? Object.entries(value).map(([key, member]) => [key.toLowerCase(), member]) : []);
+  const members: JsonMembers = new Map();
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return members;
+  for (const key of Object.keys(value)) members.set(key.toLowerCase(), Reflect.get(value, key));
+  return members;
 }
 
 function toText(value: unknown): string {
@@ -44,9 +46,9 @@ function addSegment(builder: ContentBuilder, coordinates: unknown): void {
   }
 }
 
-function addWaypoint(builder: ContentBuilder, coordinate: unknown, properties: JsonMembers): void {
-  const [lon, lat] = requireArray(coordinate);
-  builder.addWaypoint(parsePosition(lat, lon), {
+function addWaypoints(builder: ContentBuilder, coordinates: unknown[], properties: JsonMembers): void {
+  const positions = coordinates.map(requireArray).map(([lon, lat]) => parsePosition(lat, lon));
+  builder.addWaypoints(positions, {
     name: getTexts(properties, NAME_KEYS)[0] ?? '',
     note: getTexts(properties, NOTE_KEYS)[0] ?? '',
     category: getTexts(properties, CATEGORY_KEYS).join(' '),
@@ -57,9 +59,9 @@ function addGeometry(builder: ContentBuilder, geometry: JsonMembers, properties:
   const coordinates = geometry.get('coordinates');
   switch (getType(geometry)) {
     case 'point':
-      return addWaypoint(builder, coordinates, properties);
+      return addWaypoints(builder, [coordinates], properties);
     case 'multipoint':
-      return requireArray(coordinates).forEach((coordinate) => addWaypoint(builder, coordinate, properties));
+      return addWaypoints(builder, requireArray(coordinates), properties);
     case 'linestring':
       return addSegment(builder, coordinates);
     case 'multilinestring':

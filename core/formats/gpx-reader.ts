@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/types';
+import { MAX_NAME_LENGTH } from '../text/name';
 import { classifyActivity } from './classify';
 import { createContentBuilder, parsePosition, type WaypointText } from './content-builder';
 import { parseElevation, parseHeartRate, parseSensorValue, parseTimeMs } from './parse-value';
@@ -22,7 +23,8 @@ function setWaypointField(waypoint: WaypointText, name: string, text: string): v
   if (name === 'name') waypoint.name = text;
   else if (name === 'desc') waypoint.note = text.trim() || waypoint.note;
   else if (name === 'cmt') waypoint.note ||= text;
-  else if (name === 'sym' || name === 'type') waypoint.category += ` ${text}`;
+  else if (name === 'sym' || name === 'type')
+    waypoint.category = `${waypoint.category} ${text}`.slice(0, MAX_NAME_LENGTH);
 }
 
 function setLineField(line: FileLine, name: string, text: string): void {

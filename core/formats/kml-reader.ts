@@ -30,12 +30,11 @@ function assignTrackValues({ points, times, sensorArrays }: TimedTrack): void {
 
 /** Visits each `lon,lat[,ele]` tuple. Like Google Earth, it accepts spaces after the commas. */
 function visitTuples(text: string, onTuple: (position: LatLon, ele: number | null) => void): void {
-  const compactText = text.replace(/,[ \t]+/g, ',');
-  const tuplePattern = /\S+/g;
-  for (let match = tuplePattern.exec(compactText); match; match = tuplePattern.exec(compactText)) {
-    const values = match[0].split(',', 4);
-    if (values[3]) throw new FileError('invalidPosition', values.join(',').slice(0, 40));
-    onTuple(parsePosition(values[1], values[0]), parseElevation(values[2] ?? ''));
+  const tuplePattern = /([^\s,]+)(?:,[ \t]*([^\s,]*))?(?:,[ \t]*([^\s,]*))?(?:,[ \t]*([^\s,]*))?/g;
+  for (let match = tuplePattern.exec(text); match; match = tuplePattern.exec(text)) {
+    const { 0: tuple, 1: lon, 2: lat, 3: ele = '', 4: surplusValue } = match;
+    if (surplusValue) throw new FileError('invalidPosition', tuple.slice(0, 40));
+    onTuple(parsePosition(lat, lon), parseElevation(ele));
   }
 }
 
@@ -73,7 +72,7 @@ export function createKmlReader(): XmlReader {
 
   function addWaypoints(): void {
     const text = { name: line.name, note: convertHtmlToText(description), category: '' };
-    for (const position of pointPositions) builder.addWaypoint(position, text);
+    builder.addWaypoints(pointPositions, text);
   }
 
   return {

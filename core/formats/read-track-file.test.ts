@@ -3,26 +3,19 @@ import { zipSync } from 'fflate';
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 import { describe, expect, it } from 'vitest';
 import { scaleRunCount } from '../../dev/testing/run-count';
+import { SAMPLE_TEXT_FILES } from '../../dev/testing/sample-files';
 import { FileError } from './file-error';
 import { readTrackFile } from './read-track-file';
 
 const TRACK_POINT = '<trkpt lat="1" lon="2"/>';
-const KML =
-  '<kml><Placemark><name>a</name><LineString><coordinates>8,46,10 9,47,20</coordinates></LineString></Placemark></kml>';
+const KML = SAMPLE_TEXT_FILES.kml;
 const FIT_POSITION = [0, 1].map((number) => ({ number, size: 4, baseType: FitBaseType.Sint32, value: 1000 }));
 
-const SAMPLES = Object.entries({
-  gpx: Buffer.from(`<gpx><wpt lat="1" lon="2"><name><![CDATA[a]]></name></wpt><trk><trkseg>
-    <trkpt lat="46.5" lon="8.3"><ele>10</ele><time>2024-05-01T10:00:00Z</time></trkpt></trkseg></trk></gpx>`),
-  tcx: Buffer.from(`<TrainingCenterDatabase><Course><Track><Trackpoint><Position><LatitudeDegrees>1</LatitudeDegrees>
-    <LongitudeDegrees>2</LongitudeDegrees></Position></Trackpoint></Track></Course></TrainingCenterDatabase>`),
-  fit: new FitEncoder().writeMessage(20, FIT_POSITION).writeMessage(20, FIT_POSITION).close(),
-  kml: Buffer.from(KML),
-  kmz: zipSync({ 'doc.kml': Buffer.from(KML) }, { mtime: new Date(2024, 0) }),
-  geojson: Buffer.from(
-    '{"type":"Feature","properties":{"name":"a"},"geometry":{"type":"LineString","coordinates":[[8,46,10],[9,47]]}}',
-  ),
-});
+const SAMPLES = [
+  ...Object.entries(SAMPLE_TEXT_FILES).map(([format, text]) => [format, Buffer.from(text)]),
+  ['fit', new FitEncoder().writeMessage(20, FIT_POSITION).writeMessage(20, FIT_POSITION).close()],
+  ['kmz', zipSync({ 'doc.kml': Buffer.from(KML) }, { mtime: new Date(2024, 0) })],
+];
 
 /** Resolves to the code of the refusal and the number of chunks that were read before it. */
 async function readRefusal(content) {

@@ -5,8 +5,11 @@ import { MAX_NESTING_DEPTH } from './limits';
 import { decodeTextChunks } from './text-decoding';
 import type { ProgressCallback, TrackFile } from './types';
 
-/** saxen rescans an unfinished tag, comment or CDATA section on each write, so its length needs a limit. */
-const MAX_WRITES_WITHOUT_ELEMENT = 16;
+/**
+ * Limits one element to about 2 MB of attributes, entities, comments and CDATA, which cost many times their size.
+ * Plain text, such as a coordinate list or an embedded picture, does not count.
+ */
+const MAX_MARKUP_CHUNK_COUNT = 16;
 /** Some writers invent a namespace prefix for each element. */
 const MAX_CACHED_NAME_COUNT = 500;
 
@@ -58,7 +61,8 @@ export async function parseXml(
   /** Null once the current element has a child element. */
   let text: string | null = null;
   let unwrittenXml = '';
-  let writesWithoutElement = 0;
+  /** Since the last start tag. */
+  let markupChunkCount = 0;
   let isInputComplete = false;
 
   parser.on('openTag', (qualifiedName, getAttributes) => {
@@ -67,7 +71,7 @@ export async function parseXml(
     reader ??= createReader(name);
     reader.openElement(name, getAttributes);
     text = '';
-    writesWithoutElement = 0;
+    markupChunkCount = 0;
   });
   parser.on('closeTag', () => {
     reader?.closeElement(openNames.pop() ?? '', openNames[openNames.length - 1], text ?? '');
@@ -86,12 +90,13 @@ export async function parseXml(
 
   /** Each write ends before a `<`, because saxen misreads a tag that is split inside an attribute value. */
   function writeChunk(chunk: string): void {
+    const hasMarkup = chunk.includes('<') || chunk.includes('=') || chunk.includes('&');
+    if (hasMarkup && ++markupChunkCount > MAX_MARKUP_CHUNK_COUNT) throw new FileError('invalidXml', 'element too long');
     const splitIndex = chunk.lastIndexOf('<');
     if (splitIndex === -1) {
       unwrittenXml += chunk;
       return;
     }
-    if (++writesWithoutElement > MAX_WRITES_WITHOUT_ELEMENT) throw new FileError('invalidXml', 'unterminated markup');
     parser.write(removeSpaceAroundEquals(unwrittenXml + chunk.slice(0, splitIndex)));
     unwrittenXml = chunk.slice(splitIndex);
   }

@@ -6,6 +6,7 @@ import { createTestTileImage } from './test-tile-image';
 export async function buildMbtiles(
   tiles: Iterable<TileAddress & { bytes?: Uint8Array }>,
   metadata: Record<string, string> = {},
+  finalSql = '',
 ): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();
   database.run(`
@@ -17,7 +18,7 @@ export async function buildMbtiles(
   for (const { z, x, y, bytes = createTestTileImage({ z, x, y }) } of tiles) {
     database.run('INSERT INTO tiles VALUES (?, ?, ?, ?)', [z, x, 2 ** z - 1 - y, bytes]);
   }
-  database.run('COMMIT');
+  database.run(`COMMIT; ${finalSql}`);
   const fileBytes = database.export();
   database.close();
   return fileBytes;

@@ -46,6 +46,33 @@ it('reads tileSize from the images', async () => {
 });
 
 it.each([
+  ['without an index', 'DROP INDEX tile_index'],
+  [
+    'whose tiles are a view that joins addresses and images',
+    `CREATE TABLE images AS SELECT rowid AS tile_id, tile_data FROM tiles;
+    CREATE TABLE map AS SELECT rowid AS tile_id, zoom_level, tile_column, tile_row FROM tiles;
+    DROP TABLE tiles;
+    CREATE VIEW tiles AS SELECT zoom_level, tile_column, tile_row, tile_data FROM map JOIN images USING (tile_id)`,
+  ],
+])('imports a file %s', async (_name, finalSql) => {
+  const bytes = await buildMbtiles(TILES, {}, finalSql);
+  expect(await importBytes(await startTestApp(), bytes)).toMatchObject({ storedTileCount: TILES.length });
+});
+
+/** Replaces a table with a view of it that never ends. */
+function buildEndlessView(name) {
+  return buildMbtiles(
+    TILES,
+    { name: 'Sheet' },
+    `ALTER TABLE ${name} RENAME TO source;
+    CREATE VIEW ${name} AS WITH counter(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter)
+      SELECT source.* FROM counter, source WHERE n = 0`,
+  );
+}
+
+it.each([
+  ['an endless view of tiles', () => buildEndlessView('tiles'), 'is damaged'],
+  ['an endless view of metadata', () => buildEndlessView('metadata'), 'is damaged'],
   ['another file type', async () => '<gpx/>', 'isn’t an MBTiles file'],
   ['format pbf', () => buildMbtiles(TILES, { format: 'pbf' }), 'vector tiles'],
   ['vector tiles without metadata', () => buildMbtiles([{ z, x, y, bytes: GZIP_HEADER }]), 'vector tiles'],

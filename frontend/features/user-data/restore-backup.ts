@@ -1,5 +1,10 @@
 import { BackupError } from '@tarnway/core/backup/backup-error';
-import { MAX_ENTRY_COUNT, MAX_ROUTE_COORDINATE_COUNT, MAX_TOTAL_WAYPOINT_COUNT } from '@tarnway/core/backup/limits';
+import {
+  MAX_ENTRY_COUNT,
+  MAX_ROUTE_COORDINATE_COUNT,
+  MAX_TOTAL_WAYPOINT_COUNT,
+  MAX_TOTAL_WAYPOINT_TEXT_LENGTH,
+} from '@tarnway/core/backup/limits';
 import type { ByteSource, ProgressCallback } from '@tarnway/core/formats/types';
 import type { Coordinate } from '@tarnway/core/geo/types';
 import type { Waypoint } from '@tarnway/core/route/types';
@@ -71,22 +76,32 @@ async function stageRoute(restore: Restore, line: LineOfKind<'route'>): Promise<
   if (!(await restore.routes.stageRoute(route, restore.repeatProgress))) restore.stagedRouteIds.pop();
 }
 
+async function readMissingWaypoints({ reader, presentIds }: Restore, routeIds: Set<string | null>) {
+  const waypoints: Waypoint[] = [];
+  let textLength = 0;
+  for await (const { waypoint } of reader.readLines('waypoint', MAX_TOTAL_WAYPOINT_COUNT)) {
+    if (!routeIds.has(waypoint.routeId)) {
+      throw new BackupError('damaged', `waypoint has unknown routeId ${waypoint.routeId}`);
+    }
+    textLength += waypoint.name.length + waypoint.note.length;
+    if (textLength > MAX_TOTAL_WAYPOINT_TEXT_LENGTH) {
+      throw new BackupError('tooLarge', `waypoints have over ${MAX_TOTAL_WAYPOINT_TEXT_LENGTH} characters of text`);
+    }
+    if (!presentIds.has(waypoint.id)) waypoints.push(waypoint);
+  }
+  return waypoints;
+}
+
 /** Stores the activities and routes hidden, and resolves to the waypoints that the phone does not have. */
 async function stageContent(restore: Restore): Promise<Waypoint[]> {
-  const { reader, presentIds } = restore;
+  const { reader } = restore;
   for await (const line of reader.readLines('activity', MAX_ENTRY_COUNT)) await stageActivity(restore, line);
   const routeIds = new Set<string | null>([null]);
   for await (const line of reader.readLines('route', MAX_ENTRY_COUNT)) {
     routeIds.add(line.id);
     await stageRoute(restore, line);
   }
-  const waypoints: Waypoint[] = [];
-  for await (const { waypoint } of reader.readLines('waypoint', MAX_TOTAL_WAYPOINT_COUNT)) {
-    if (!routeIds.has(waypoint.routeId))
-      throw new BackupError('damaged', `waypoint has unknown routeId ${waypoint.routeId}`);
-    if (!presentIds.has(waypoint.id)) waypoints.push(waypoint);
-  }
-  return waypoints;
+  return readMissingWaypoints(restore, routeIds);
 }
 
 /** One transaction shows the staged content and stores the waypoints, custom maps and settings. */

@@ -66,6 +66,7 @@ export const fileImport = {
     tooManyPoints: 'The file has more than {{detail}} points. Split or simplify it first.',
     tooManyWaypoints: 'The file has more than {{detail}} waypoints. Split it first.',
     tooManySegments: 'The file has more than {{detail}} separate lines. Split it first.',
+    tooManyValues: 'The file holds too much data besides its positions. Export it again with fewer properties.',
     tooDeep: 'The file is nested more than {{detail}} levels deep, which no route file needs.',
   },
 } as const;
