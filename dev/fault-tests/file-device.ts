@@ -1,9 +1,12 @@
 import { join } from 'node:path';
 import type { Services } from '@tarnway/frontend/services/services';
-import { createFileSqlDriver } from '../../testing/file-sql-driver';
-import { createNodeFileStorage } from '../../testing/node-file-storage';
-import { startTestApp } from '../../testing/test-app';
-import { fetchTile } from '../fetch-tile';
+import { createFileSqlDriver } from '../testing/file-sql-driver';
+import { createNodeFileStorage } from '../testing/node-file-storage';
+import { startTestApp } from '../testing/test-app';
+import { fetchTile } from './fetch-tile';
+
+/** The file in `directory` that an operation imports or restores. */
+export const INPUT_FILE_NAME = 'input';
 
 const WRITE_PATTERN = /^(?!select|pragma)|user_version =/i;
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.cache/benchmarks/', import.meta.url));
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.cache/scripts/', import.meta.url));
 
 /** Gives bundled CommonJS dependencies the globals that an ES module lacks. */
 const COMMONJS_BANNER = `
@@ -10,7 +10,7 @@ import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
 
-/** Bundles a script and returns the output path. tsx cannot run under `--jitless`, which has no WebAssembly. */
+/** Returns the output path. A bundle starts faster than tsx, which also cannot run under `--jitless`. */
 export async function bundleScript(scriptUrl: URL): Promise<string> {
   const entryPath = fileURLToPath(scriptUrl);
   const outputPath = path.join(OUTPUT_DIRECTORY, `${path.parse(entryPath).name}.mjs`);

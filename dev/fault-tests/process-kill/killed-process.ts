@@ -1,6 +1,6 @@
 import { writeSync } from 'node:fs';
 import type { ChildMessage, ChildRequest } from './child-runner';
-import { openFileDevice } from './file-device';
+import { openFileDevice } from '../file-device';
 import { OPERATIONS } from './operations';
 
 const { operationName, directory, killPoint }: ChildRequest = JSON.parse(process.argv[2] ?? '');
@@ -13,7 +13,7 @@ function sendMessage(message: ChildMessage): void {
 
 function countStep(): void {
   if (++stepCount !== killPoint?.stepNumber) return;
-  if (killPoint.sender === 'child') process.kill(process.pid, 'SIGKILL');
+  if (killPoint.delayMs === null) process.kill(process.pid, 'SIGKILL');
   else sendMessage({ type: 'killRequest' });
 }
 

@@ -8,13 +8,12 @@ import { openDatabase } from '@tarnway/frontend/database/database';
 import { applyMigrations } from '@tarnway/frontend/database/migrate';
 import migrations from '@tarnway/frontend/database/migrations/statements.json';
 import { createTrackRepository } from '@tarnway/frontend/database/track-repository';
+import { createMemoryFile } from '../../stand-ins/fake-file-picker';
 import { SIMULATED_SENSORS } from '../../stand-ins/simulated-sensors';
 import { restoreArchive } from '../../testing/backup';
 import { importFile } from '../../testing/import-file';
 import type { TestApp } from '../../testing/test-app';
-import type { FileDevice } from './file-device';
-
-export const INPUT_FILE_NAME = 'input';
+import { INPUT_FILE_NAME, type FileDevice } from '../file-device';
 
 const RECORDED_FIX_COUNT = 30;
 const DOWNTIME_MS = 60_000;
@@ -60,6 +59,10 @@ export const OPERATIONS = {
     const plan = planPack(area, { minZoom: 12, maxZoom: 14 }, mapSources.defaultSource, services.tileCatalog.elevation);
     await offlinePacks.createPack('Valley', plan);
     await waitForDownloads(app);
+  },
+  async importMbtiles(device: FileDevice) {
+    const { mbtilesImport } = (await device.startApp()).runtime.offlinePacks;
+    await mbtilesImport.importFile(createMemoryFile('Valley.mbtiles', readInputFile(device)));
   },
   async importRoute(device: FileDevice) {
     await importFile(await device.startApp(), readInputFile(device), 'route');

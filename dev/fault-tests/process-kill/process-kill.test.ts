@@ -1,28 +1,32 @@
-import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join, relative, resolve } from 'node:path';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { iterateTiles } from '@tarnway/core/tiles/tile-range';
 import { addRecord, createStatisticsAccumulator, getStatistics } from '@tarnway/core/track/statistics';
 import { openDatabase } from '@tarnway/frontend/database/database';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { exportArchive, listStoredData, readUserData, restoreArchive, startFilledApp } from '../../testing/backup';
+import { bundleScript } from '../../testing/bundle-script';
 import { formatTrackGpx, generateTrackPoints } from '../../testing/generate-track';
+import { buildMbtiles } from '../../testing/mbtiles-fixture';
 import { scaleRunCount } from '../../testing/run-count';
-import { readStoredTrack } from '../../testing/stored-activities';
+import { countRows, readStoredTrack } from '../../testing/stored-activities';
 import { generateWalk } from '../../testing/track-records';
-import { bundleChild, generateKillPoints, runChild } from './child-runner';
-import { openFileDevice } from './file-device';
-import { INPUT_FILE_NAME, waitForDownloads } from './operations';
+import { INPUT_FILE_NAME, openFileDevice } from '../file-device';
+import { generateKillPoints, runChild } from './child-runner';
+import { waitForDownloads } from './operations';
 
 const KILLS_PER_RECORDING = 20;
-const KILLS_PER_OPERATION = scaleRunCount(3);
+const KILLS_PER_OPERATION = scaleRunCount(20);
 const RECORDING_SEEDS = Array.from({ length: scaleRunCount(1) }, (_, index) => index + 1);
 
 let rootDirectory, bundlePath;
 
 beforeAll(async () => {
-  mkdirSync('.cache', { recursive: true });
-  rootDirectory = mkdtempSync(resolve('.cache/process-kill-'));
-  bundlePath = await bundleChild(rootDirectory);
+  rootDirectory = mkdtempSync(join(tmpdir(), 'tarnway-kill-'));
+  bundlePath = await bundleScript(new URL('killed-process.ts', import.meta.url));
 });
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
@@ -52,6 +56,10 @@ function writeGpxFile(device, pointCount) {
   writeInputFile(device, formatTrackGpx(generateTrackPoints(pointCount)).replace('<trk>', `${waypoint}<trk>`));
 }
 
+async function writeMbtilesFile(device) {
+  writeInputFile(device, await buildMbtiles(iterateTiles([{ z: 14, minX: 8570, maxX: 8577, minY: 5790, maxY: 5797 }])));
+}
+
 async function readRecording(device) {
   const { runtime } = await device.startApp();
   const { activityId, statistics } = runtime.recording.store.getState();
@@ -75,6 +83,8 @@ async function readResumedPacks(device) {
   const app = await device.startApp();
   await waitForDownloads(app);
   const { packs } = app.runtime.offlinePacks.store.getState();
+  // Start-up purges an unfinished import in the background.
+  while ((await countRows(app.runtime, 'offline_packs')) > packs.length) await setImmediate();
   expect(packs.filter((pack) => pack.state !== 'done')).toEqual([]);
   const tiles = readdirSync(device.directory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile() && entry.parentPath !== device.directory)
@@ -97,6 +107,7 @@ const createArchive = async () => exportArchive(await startFilledApp());
 
 const ATOMIC_OPERATIONS = [
   { operationName: 'downloadPack', readState: readResumedPacks },
+  { operationName: 'importMbtiles', prepareDevice: writeMbtilesFile, readState: readResumedPacks },
   { operationName: 'importRoute', prepareDevice: (device) => writeGpxFile(device, 2600) },
   { operationName: 'importActivity', prepareDevice: (device) => writeGpxFile(device, 1100) },
   { operationName: 'trimActivity', prepareDevice: storeActivity },
