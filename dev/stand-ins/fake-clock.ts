@@ -1,4 +1,3 @@
-import { createSystemClock } from '@tarnway/frontend/adapters/system-clock';
 import type { Clock } from '@tarnway/frontend/services/clock';
 import type { Unsubscribe } from '@tarnway/frontend/services/subscription';
 import type { FakeAppLifecycle } from './fake-app-lifecycle';
@@ -22,7 +21,8 @@ export function createFakeClock(stateStorage: StateStorage, appLifecycle: FakeAp
   const clock: Clock = {
     getNowMs: () => store.getState().nowMs,
     subscribeToTicks: (listener) => addListener(tickListeners, listener),
-    yieldToEventLoop: createSystemClock().yieldToEventLoop,
+    // It yields on each call, so that the order of events does not depend on the speed of the machine.
+    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
   };
 
   /** For simulated hardware: like native events, steps continue while the screen is off. */
