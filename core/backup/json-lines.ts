@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { BackupError } from './backup-error';
 import { MAX_LINE_LENGTH } from './limits';
 

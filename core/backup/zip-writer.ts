@@ -1,29 +1,31 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 import { Deflate } from 'pako';
 import { BackupError } from './backup-error';
 import { MAX_ARCHIVE_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT } from './limits';
 
-/** The fastest level, because a phone compresses in interpreted JavaScript. */
-const COMPRESSION_LEVEL = 1;
+/**
+ * The fastest settings for interpreted JavaScript: a low level, and the hash that allows a small table. The low
+ * `memLevel` also ends each deflate block early, so the writer yields often.
+ */
+const DEFLATE_OPTIONS = { level: 2, memLevel: 5, legacyHash: true, raw: true } as const;
 const INPUT_CHUNK_BYTE_COUNT = 32_768;
-/** A low level ends each deflate block early, so the writer yields often. */
-const MEMORY_LEVEL = 6;
 const ZIP_METHOD_DEFLATE = 8;
 
-/** Compresses with pako, which is faster on GPX than fflate's own deflate when there is no JIT. */
-class DeflatedEntry extends ZipPassThrough {
-  private readonly deflate = new Deflate({ level: COMPRESSION_LEVEL, raw: true, memLevel: MEMORY_LEVEL });
+/** Without a JIT, pako and crc-32 are faster than fflate's own deflate and checksum. */
+function createDeflatedEntry(path: string) {
+  const entry: ZipInputFile = { filename: path, size: 0, crc: 0, compression: ZIP_METHOD_DEFLATE };
+  const deflate = new Deflate(DEFLATE_OPTIONS);
+  deflate.onData = (output) => entry.ondata?.(null, new Uint8Array(output), false);
+  deflate.onEnd = () => entry.ondata?.(null, new Uint8Array(), true);
 
-  constructor(path: string) {
-    super(path);
-    this.compression = ZIP_METHOD_DEFLATE;
-    this.deflate.onData = (output) => this.ondata(null, new Uint8Array(output), false);
-    this.deflate.onEnd = () => this.ondata(null, new Uint8Array(), true);
+  function pushBytes(bytes: Uint8Array, isLast = false): void {
+    entry.size += bytes.length;
+    entry.crc = CRC32.buf(bytes, entry.crc);
+    deflate.push(bytes, isLast);
   }
 
-  protected override process(chunk: Uint8Array, isLast: boolean): void {
-    this.deflate.push(chunk, isLast);
-  }
+  return { entry, pushBytes };
 }
 
 function assertAtMost(name: string, value: number, maximum: number): void {
@@ -53,17 +55,17 @@ export function createZipWriter(writeBytes: (bytes: Uint8Array) => Promise<void>
 
   async function addEntry(path: string, texts: AsyncIterable<string> | Iterable<string>): Promise<void> {
     assertAtMost('entryCount', ++entryCount, MAX_ENTRY_COUNT);
-    const entry = new DeflatedEntry(path);
+    const { entry, pushBytes } = createDeflatedEntry(path);
     zip.add(entry);
     for await (const text of texts) {
       const bytes = encoder.encode(text);
       assertAtMost('entryByteCount', entry.size + bytes.length, MAX_ENTRY_BYTE_COUNT);
       for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTE_COUNT) {
-        entry.push(bytes.subarray(offset, offset + INPUT_CHUNK_BYTE_COUNT));
+        pushBytes(bytes.subarray(offset, offset + INPUT_CHUNK_BYTE_COUNT));
         await flushOutput();
       }
     }
-    entry.push(new Uint8Array(), true);
+    pushBytes(new Uint8Array(), true);
     await flushOutput();
   }
 

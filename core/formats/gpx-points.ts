@@ -43,16 +43,23 @@ function createSensorFormatter(): (point: FilePoint) => string {
 
 /** Calls `Date.toISOString` once per minute of the track. */
 function createTimeFormatter(): (timeMs: number) => string {
-  const secondSuffixes: string[] = [];
+  const secondSuffixes = new Map<number, string>();
   let minuteStartMs = Infinity;
   let minutePrefix = '';
+
+  function cacheSuffix(offsetMs: number): string {
+    const suffix = `${offsetMs < 10_000 ? '0' : ''}${offsetMs / 1000}Z</time>`;
+    secondSuffixes.set(offsetMs, suffix);
+    return suffix;
+  }
+
   return (timeMs) => {
     if (timeMs < minuteStartMs || timeMs >= minuteStartMs + MS_PER_MINUTE) {
       minuteStartMs = Math.floor(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
       minutePrefix = `<time>${new Date(minuteStartMs).toISOString()}`.slice(0, -'00.000Z'.length);
     }
     const offsetMs = Math.floor(timeMs - minuteStartMs);
-    return minutePrefix + (secondSuffixes[offsetMs] ??= `${offsetMs < 10_000 ? '0' : ''}${offsetMs / 1000}Z</time>`);
+    return minutePrefix + (secondSuffixes.get(offsetMs) ?? cacheSuffix(offsetMs));
   };
 }
 
