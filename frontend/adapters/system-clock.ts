@@ -2,7 +2,7 @@ import type { Clock } from '../services/clock';
 
 const TICK_INTERVAL_MS = 1000;
 /** Android runs a timer only on a frame, so a timer after each small chunk would spend most of the time waiting. */
-const WORK_SLICE_MS = 40;
+export const WORK_SLICE_MS = 40;
 
 export function createSystemClock(): Clock {
   let sliceStartMs = -Infinity;
