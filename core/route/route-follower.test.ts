@@ -195,6 +195,28 @@ describe('progress', () => {
   });
 });
 
+describe('a start at the end of long, tight switchbacks', () => {
+  const points = Array.from({ length: 24 }, (_, index) => [(index % 2) * 150, index * 7.5]);
+
+  it('counts as walking backward within the first leg', () => {
+    const follower = createFollower(points);
+    follower.walkPath(points.slice(-2).reverse());
+    expect(follower.state.isMovingBackward).toBe(true);
+  });
+
+  it('gives no arrival where a lower bend passes the end', () => {
+    const follower = createFollower(points);
+    follower.walkPath(points.toReversed());
+    expect(follower.alertTypes).toEqual([]);
+  });
+
+  it('still gives an arrival after a walk to the start and back', () => {
+    const follower = createFollower(points);
+    follower.walkPath([...points.toReversed(), ...points]);
+    expect(follower.alertTypes).toEqual(['arrival']);
+  });
+});
+
 describe('arrival', () => {
   it('does not alert on the way to the start along the last 150 m of a loop', () => {
     const follower = createFollower(SQUARE);

@@ -30,6 +30,11 @@ export interface FollowerState {
   /** The last position matched on the route. It stays there while the user is off the route. */
   position: RoutePosition;
   hasJoined: boolean;
+  /**
+   * True from joining at the end of the route until the user is well along it. Meanwhile switchbacks that are walked
+   * backward can match their neighboring legs forward, which is neither progress nor an arrival.
+   */
+  isLeavingEnd: boolean;
   /** False until the user has been on the route away from its end, so that starting there is no arrival. */
   canArrive: boolean;
   hasArrived: boolean;
@@ -47,6 +52,8 @@ const ARRIVAL_RESET_M = 200;
 const DEPARTURE_M = 100;
 /** The way to the start of a loop often follows its last stretch, and that is no arrival. */
 const LOOP_DEPARTURE_M = 300;
+const END_JOIN_RADIUS_M = 50;
+const END_DEPARTURE_M = 1000;
 const BACKWARD_THRESHOLD_M = 100;
 const GAP_APPROACH_M = 50;
 /** A shorter gap, as a pause in a recording leaves, needs no directions. */
@@ -58,6 +65,7 @@ export function createFollowerState(index: SegmentIndex, distanceAlongM = 0): Fo
     offRoute: ON_ROUTE_STATE,
     position: getRoutePosition(index, distanceAlongM),
     hasJoined: false,
+    isLeavingEnd: false,
     canArrive: false,
     hasArrived: false,
     isMovingBackward: false,
@@ -80,6 +88,12 @@ function hasReachedEnd(index: SegmentIndex, previous: FollowerState, projection:
   return distanceToEndM <= ARRIVAL_RADIUS_M && projection.offsetM <= MAX_ARRIVAL_OFFSET_M;
 }
 
+function isLeavingRouteEnd(index: SegmentIndex, previous: FollowerState, position: RoutePosition): boolean {
+  if (index.lengthM - position.distanceAlongM >= Math.min(END_DEPARTURE_M, index.lengthM / 2)) return false;
+  if (previous.hasJoined) return previous.isLeavingEnd;
+  return computeDistanceM(position, getRoutePosition(index, index.lengthM)) <= END_JOIN_RADIUS_M;
+}
+
 function advanceProgress(
   index: SegmentIndex,
   previous: FollowerState,
@@ -87,14 +101,20 @@ function advanceProgress(
   projections: [RouteProjection, ...RouteProjection[]],
 ): FollowerState {
   const { match, state: matcher } = matchProgress(index, previous.matcher, fix, projections);
+  const isLeavingEnd = isLeavingRouteEnd(index, previous, match.projection);
+  const remainingM = index.lengthM - match.distanceAlongM;
+  const backwardM = Math.max(match.backwardM, match.lostProgressM);
   return {
     ...previous,
     matcher,
     position: match.projection,
     hasJoined: true,
-    canArrive: previous.canArrive || isAwayFromEnd(index, match.projection),
+    isLeavingEnd,
+    canArrive: previous.canArrive || (!isLeavingEnd && isAwayFromEnd(index, match.projection)),
     hasArrived: hasReachedEnd(index, previous, match.projection),
-    isMovingBackward: Math.max(match.backwardM, match.lostProgressM) >= BACKWARD_THRESHOLD_M,
+    isMovingBackward: isLeavingEnd
+      ? previous.isMovingBackward || remainingM >= BACKWARD_THRESHOLD_M
+      : backwardM >= BACKWARD_THRESHOLD_M,
   };
 }
 
