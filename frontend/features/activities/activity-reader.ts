@@ -1,9 +1,6 @@
 import { createGpxTrackWriter } from '@tarnway/core/formats/gpx-writer';
-import { toCoordinate } from '@tarnway/core/geo/coordinate';
-import { simplifyLine } from '@tarnway/core/geo/simplify';
-import type { Coordinate } from '@tarnway/core/geo/types';
-import { buildRouteLine } from '@tarnway/core/route/route-line';
 import type { RouteLine } from '@tarnway/core/route/types';
+import { collectTrackLine } from '@tarnway/core/track/track-line';
 import { t } from 'i18next';
 import type { Activity } from '../../database/track-repository';
 import { UserError } from '../errors/user-error';
@@ -36,18 +33,8 @@ export function createActivityReader({ activityRepository, trackRepository }: Re
     return summary && { ...toSavedActivity(activity), summary };
   }
 
-  /** Omits segments of one point. With `toleranceM`, it keeps only the points needed to stay that close to the track. */
   async function readActivityLine(activityId: string, toleranceM?: number): Promise<RouteLine> {
-    const segments = new Map<number, Coordinate[]>();
-    for await (const points of trackRepository.readPointPages(await requireSavedRow(activityId))) {
-      for (const segmentIndex of new Set(points.map((point) => point.segmentIndex))) {
-        const line = points.filter((point) => point.segmentIndex === segmentIndex).map(toCoordinate);
-        const segment = segments.get(segmentIndex) ?? [];
-        segment.push(...(toleranceM ? simplifyLine(line, toleranceM) : line));
-        segments.set(segmentIndex, segment);
-      }
-    }
-    return buildRouteLine([...segments.values()].filter((segment) => segment.length > 1));
+    return collectTrackLine(trackRepository.readPointPages(await requireSavedRow(activityId)), toleranceM);
   }
 
   async function* generateGpxChunks(activityId: string): AsyncGenerator<string> {

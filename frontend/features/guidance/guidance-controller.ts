@@ -1,5 +1,4 @@
-import { simplifySegments } from '@tarnway/core/geo/simplify';
-import { buildRouteLine, reverseRouteLine, splitIntoSegments } from '@tarnway/core/route/route-line';
+import { reverseRouteLine } from '@tarnway/core/route/route-line';
 import type { Fix } from '@tarnway/core/track/types';
 import { t } from 'i18next';
 import pLimit from 'p-limit';
@@ -28,7 +27,8 @@ interface GuidanceDependencies extends RunnerDependencies {
 }
 
 const MIN_BACKTRACK_LENGTH_M = 50;
-const MAX_BACKTRACK_COORDINATE_COUNT = 10_000;
+const MAX_EXACT_BACKTRACK_POINT_COUNT = 10_000;
+const BACKTRACK_TOLERANCE_M = 1;
 
 export async function createGuidanceController(context: FeatureContext, dependencies: GuidanceDependencies) {
   const { location, routes, waypoints, recording, alerts } = dependencies;
@@ -91,11 +91,11 @@ export async function createGuidanceController(context: FeatureContext, dependen
   /** Follows the track of the current recording back to its start. */
   function startBacktrack(): Promise<boolean> {
     return startWithPermission(async () => {
-      const trackLine = await recording.readTrackLine();
-      const distanceM = recording.store.getState().statistics?.distanceM ?? 0;
+      const { distanceM = 0, pointCount = 0 } = recording.store.getState().statistics ?? {};
+      const toleranceM = pointCount > MAX_EXACT_BACKTRACK_POINT_COUNT ? BACKTRACK_TOLERANCE_M : undefined;
+      const trackLine = await recording.readTrackLine(toleranceM);
       if (!trackLine || distanceM < MIN_BACKTRACK_LENGTH_M) throw new UserError(t('guidance.backtrack.tooShort'));
-      const segments = splitIntoSegments(reverseRouteLine(trackLine));
-      const line = buildRouteLine(simplifySegments(segments, MAX_BACKTRACK_COORDINATE_COUNT));
+      const line = reverseRouteLine(trackLine);
       await storage.deleteAll();
       await storage.writeBacktrackLine(line);
       await replaceSession(createSession(null, buildFollowedRoute(t('guidance.backtrack.routeName'), line, [])));

@@ -1,7 +1,5 @@
-import { toCoordinate } from '@tarnway/core/geo/coordinate';
-import type { Coordinate } from '@tarnway/core/geo/types';
-import { buildRouteLine } from '@tarnway/core/route/route-line';
 import type { RouteLine } from '@tarnway/core/route/types';
+import { collectTrackLine } from '@tarnway/core/track/track-line';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createTrackRepository } from '../../database/track-repository';
@@ -108,14 +106,9 @@ export async function createRecordingController(featureContext: FeatureContext, 
     if (gap?.cause === 'interruption' && status === 'paused') await pauseRecording();
   }
 
-  /** The stored track in recorded order, without isolated points such as a wrong first fix. Null while idle. */
-  async function readTrackLine(): Promise<RouteLine | null> {
-    if (!session) return null;
-    const segments: Coordinate[][] = [];
-    for await (const points of trackRepository.readPointPages(session.activity)) {
-      for (const point of points) (segments[point.segmentIndex] ??= []).push(toCoordinate(point));
-    }
-    return buildRouteLine(segments.filter((segment) => segment.length > 1));
+  /** Resolves to null while idle. */
+  async function readTrackLine(toleranceM?: number): Promise<RouteLine | null> {
+    return session && collectTrackLine(trackRepository.readPointPages(session.activity), toleranceM);
   }
 
   await recoverRecording();
