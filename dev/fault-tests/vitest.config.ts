@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import baseConfig from '../../vitest.config';
 
 /** The long run of every test that calls `scaleRunCount`. */
 export default defineConfig({
@@ -13,6 +14,7 @@ export default defineConfig({
       'frontend/features/user-data/user-data-controller.test.ts',
     ],
     env: { FAULT_RUN_FACTOR: process.env.FAULT_RUN_FACTOR ?? '50' },
+    execArgv: baseConfig.test?.execArgv,
     reporters: 'verbose',
     maxConcurrency: 8,
     testTimeout: 2 * 3600_000,
