@@ -1,21 +1,17 @@
 import CRC32 from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 import { Deflate } from 'pako';
+import { DEFLATE_OPTIONS } from '../formats/compression';
 import { BackupError } from './backup-error';
 import { MAX_ARCHIVE_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT } from './limits';
 
-/**
- * The fastest settings for interpreted JavaScript: a low level, and the hash that allows a small table. The low
- * `memLevel` also ends each deflate block early, so the writer yields often.
- */
-const DEFLATE_OPTIONS = { level: 2, memLevel: 5, legacyHash: true, raw: true } as const;
 const INPUT_CHUNK_BYTE_COUNT = 32_768;
 const ZIP_METHOD_DEFLATE = 8;
 
 /** Without a JIT, pako and crc-32 are faster than fflate's own deflate and checksum. */
 function createDeflatedEntry(path: string) {
   const entry: ZipInputFile = { filename: path, size: 0, crc: 0, compression: ZIP_METHOD_DEFLATE };
-  const deflate = new Deflate(DEFLATE_OPTIONS);
+  const deflate = new Deflate({ ...DEFLATE_OPTIONS, raw: true });
   deflate.onData = (output) => entry.ondata?.(null, new Uint8Array(output), false);
   deflate.onEnd = () => entry.ondata?.(null, new Uint8Array(), true);
 

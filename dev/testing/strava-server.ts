@@ -1,4 +1,5 @@
 /** A local server that follows Strava's published contract for OAuth and uploads. */
+import { gunzipSync } from 'node:zlib';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 
 export const STRAVA_CREDENTIALS = { clientId: '12345', clientSecret: '0123456789abcdef0123456789abcdef01234567' };
@@ -21,14 +22,16 @@ interface ServerState {
   pollTimesMs: number[];
 }
 
-/** Parses a URL-encoded or multipart body. */
+/** Parses a URL-encoded or multipart body, and decompresses its file. */
 async function readFormFields({ body, headers }: FastifyRequest): Promise<Record<string, string>> {
-  const response = new Response(String(body), { headers: { 'content-type': headers['content-type'] ?? '' } });
+  const response = new Response(body as Buffer<ArrayBuffer>, {
+    headers: { 'content-type': headers['content-type'] ?? '' },
+  });
   const fields: Record<string, string> = {};
   // The global `FormData` type is React Native's, which cannot be read. This object is Node's.
   const entries = (await response.formData()) as unknown as Iterable<[string, string | Blob]>;
   for (const [name, value] of entries) {
-    fields[name] = typeof value === 'string' ? value : await value.text();
+    fields[name] = typeof value === 'string' ? value : gunzipSync(await value.arrayBuffer()).toString();
   }
   return fields;
 }
@@ -126,7 +129,7 @@ export async function startStravaServer(getNowMs: () => number) {
     pollTimesMs: [],
   };
   const server = Fastify({ forceCloseConnections: true });
-  server.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   server.addHook('preHandler', async (_request, reply) => {
     if (state.fault) await reply.code(state.fault.status).send(state.fault.body);
   });

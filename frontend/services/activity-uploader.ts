@@ -19,7 +19,8 @@ export interface ActivityUpload {
   externalId: string;
   name: string;
   type: ActivityType;
-  gpx: string;
+  /** About a tenth of the size of the GPX text. */
+  gzippedGpx: Uint8Array;
 }
 
 /** Expected failures are `UploadError` and `HttpError`. */

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createMemoryStateStorage } from '../../../dev/stand-ins/stand-in-store';
 import { createStandIns } from '../../../dev/stand-ins/stand-ins';
 import { startStravaServer, STRAVA_CREDENTIALS } from '../../../dev/testing/strava-server';
 import { createStravaUploader } from './strava-uploader';
 
-const UPLOAD = { externalId: 'activity-1', name: 'Grünsee "loop"\r\n& back', type: 'bike', gpx: '<gpx>é</gpx>' };
+const GPX = '<gpx>é</gpx>';
+const UPLOAD = { externalId: 'activity-1', name: 'Grünsee "loop"\r\n& back', type: 'bike', gzippedGpx: gzipSync(GPX) };
 const FIRST_ACTIVITY_ID = '9007199254740993';
 
 async function createClient(changeRedirect = (url) => url) {
@@ -96,7 +98,7 @@ describe('uploading', () => {
     const { runUpload, server } = await createLinkedClient();
     await runUpload();
     expect(server.uploads).toEqual([
-      { file: UPLOAD.gpx, data_type: 'gpx', name: UPLOAD.name, external_id: 'activity-1', sport_type: 'Ride' },
+      { file: GPX, data_type: 'gpx.gz', name: UPLOAD.name, external_id: 'activity-1', sport_type: 'Ride' },
     ]);
   });
 
@@ -145,7 +147,7 @@ describe('token refresh', () => {
   it('happens once for two simultaneous uploads', async () => {
     const { runUpload, server, expireToken } = await createLinkedClient();
     expireToken();
-    await Promise.all([runUpload(), runUpload({ ...UPLOAD, gpx: '<gpx/>' })]);
+    await Promise.all([runUpload(), runUpload({ ...UPLOAD, gzippedGpx: gzipSync('<gpx/>') })]);
     expect(server.grantCount).toBe(2);
   });
 

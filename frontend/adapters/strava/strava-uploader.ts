@@ -23,12 +23,19 @@ const ACTIVITY_ID_PATTERN = /"activity_id"\s*:\s*(\d+)/;
 const uploadSchema = v.object({ id_str: v.pipe(v.string(), v.digits()) });
 
 /** Expo's fetch cannot send a `FormData` file part from memory. */
-function buildMultipartBody({ externalId, name, type, gpx }: ActivityUpload, boundary: string): string {
-  const fields = { data_type: 'gpx', name, external_id: externalId, sport_type: SPORT_TYPES[type] };
-  const parts = Object.entries(fields).map(([field, value]) => `name="${field}"\r\n\r\n${value}`);
-  parts.push(`name="file"; filename="activity.gpx"\r\nContent-Type: application/gpx+xml\r\n\r\n${gpx}`);
-  const body = parts.map((part) => `--${boundary}\r\nContent-Disposition: form-data; ${part}\r\n`).join('');
-  return `${body}--${boundary}--\r\n`;
+function buildMultipartBody({ externalId, name, type, gzippedGpx }: ActivityUpload, boundary: string) {
+  const fields = { data_type: 'gpx.gz', name, external_id: externalId, sport_type: SPORT_TYPES[type] };
+  const partStart = `--${boundary}\r\nContent-Disposition: form-data;`;
+  const fieldParts = Object.entries(fields).map(([field, value]) => `${partStart} name="${field}"\r\n\r\n${value}\r\n`);
+  const fileHeader = `${partStart} name="file"; filename="activity.gpx.gz"\r\nContent-Type: application/gzip\r\n\r\n`;
+  const encoder = new TextEncoder();
+  const head = encoder.encode(fieldParts.join('') + fileHeader);
+  const tail = encoder.encode(`\r\n--${boundary}--\r\n`);
+  const body = new Uint8Array(head.length + gzippedGpx.length + tail.length);
+  body.set(head);
+  body.set(gzippedGpx, head.length);
+  body.set(tail, head.length + gzippedGpx.length);
+  return body;
 }
 
 /** Returns the id of the new activity, or of the one that it duplicates. Undefined if there is none yet. */

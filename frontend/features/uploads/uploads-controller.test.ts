@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest';
+import { gunzipSync } from 'node:zlib';
+import { readTrackFile } from '@tarnway/core/formats/read-track-file';
+import { expect, it, vi } from 'vitest';
 import { formatTrackGpx, generateTrackPoints } from '../../../dev/testing/generate-track';
 import { importFile } from '../../../dev/testing/import-file';
 import { startTestApp } from '../../../dev/testing/test-app';
@@ -25,6 +27,14 @@ async function startWithHangingUpload() {
   await expect.poll(app.readRecord).toMatchObject({ state: 'uploading' });
   return { ...app, completion };
 }
+
+it('hands the site the whole track as compressed GPX', async () => {
+  const app = await startWithActivity();
+  const uploadActivity = vi.spyOn(app.standIns.activityUploaders.strava, 'uploadActivity');
+  await app.uploadActivity();
+  const [{ gzippedGpx }] = uploadActivity.mock.lastCall;
+  expect((await readTrackFile(gunzipSync(gzippedGpx))).lines[0].points).toHaveLength(20);
+});
 
 it('refuses to upload to a site that is not linked', async () => {
   const app = await startWithActivity({ isLinked: false });

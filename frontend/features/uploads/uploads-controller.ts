@@ -1,3 +1,4 @@
+import { gzipTexts } from '@tarnway/core/formats/compression';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import type { UploadRecord } from '../../database/schema/uploads';
@@ -27,8 +28,8 @@ interface RunningUpload {
 }
 
 const BASE_TIMEOUT_MS = 90_000;
-/** Allows for a connection of 20 KB a second. */
-const TIMEOUT_MS_PER_BYTE = 0.05;
+/** Of the compressed file. It allows for a slow connection, and for the site's processing of a long track. */
+const TIMEOUT_MS_PER_BYTE = 0.2;
 /** The system suspends an upload in the background, so it gets at least this long after the app returns. */
 const FOREGROUND_TIMEOUT_MS = 30_000;
 
@@ -91,16 +92,15 @@ export async function createUploadsController(
   async function readUpload(activityId: string): Promise<ActivityUpload> {
     const activity = await activities.readActivity(activityId);
     if (!activity) throw new RangeError(`activityId must identify a saved activity, got ${activityId}`);
-    const chunks: string[] = [];
-    for await (const chunk of activities.generateGpxChunks(activityId)) chunks.push(chunk);
-    return { externalId: activityId, name: activity.name, type: activity.type, gpx: chunks.join('') };
+    const gzippedGpx = await gzipTexts(activities.generateGpxChunks(activityId));
+    return { externalId: activityId, name: activity.name, type: activity.type, gzippedGpx };
   }
 
   /** Resolves to the finished record. */
   async function transferActivity(record: UploadRecord, runningUpload: RunningUpload): Promise<UploadRecord> {
     try {
       const upload = await readUpload(record.activityId);
-      runningUpload.deadlineMs = clock.getNowMs() + BASE_TIMEOUT_MS + upload.gpx.length * TIMEOUT_MS_PER_BYTE;
+      runningUpload.deadlineMs = clock.getNowMs() + BASE_TIMEOUT_MS + upload.gzippedGpx.length * TIMEOUT_MS_PER_BYTE;
       await repository.updateRecord({ ...record, state: 'uploading' });
       incrementRevision();
       const remoteId = await requireUploader(record.site).uploadActivity(upload, runningUpload.abortController.signal);
