@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/phone';
 import { startRecording } from './support/recording';
 
 test.describe('on a small phone with a tall banner', () => {
@@ -15,4 +16,13 @@ test.describe('on a small phone with a tall banner', () => {
       expect(markerBox.y + markerBox.height / 2).toBeGreaterThan(bannerBox.y + bannerBox.height + 32);
     }).toPass();
   });
+});
+
+test('the handle of the map panel takes a tap along a height of 48', async ({ phone }) => {
+  await startRecording(phone);
+
+  await getButton(phone, 'Show more').click({ position: { x: 20, y: 1 } });
+  await getButton(phone, 'Show less').click({ position: { x: 20, y: 47 } });
+
+  await expect(getButton(phone, 'Show more')).toBeVisible();
 });

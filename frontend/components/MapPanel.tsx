@@ -4,10 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../contexts/ThemeContext';
-import { radius, spacing } from '../styles/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
 import { Touchable } from './Touchable';
 
 const MIN_DRAG_DISTANCE = 12;
+const HANDLE_STRIP_HEIGHT = 24;
+/** The touch target of the handle extends this far above the panel, over the map. */
+const HANDLE_OVERHANG = MIN_TOUCH_SIZE - HANDLE_STRIP_HEIGHT;
 
 interface MapPanelProps {
   children: ReactNode;
@@ -28,47 +31,51 @@ export function MapPanel({ children, footer, expansion, hasBottomInset }: MapPan
     .runOnJS(true)
     .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
     .onEnd(({ translationY }) => expansion?.onChange(translationY < 0));
+  const paddingBottom = Math.max(hasBottomInset ? insets.bottom : 0, spacing.lg);
   return (
-    <View style={[styles.panel, { paddingBottom: Math.max(hasBottomInset ? insets.bottom : 0, spacing.lg) }]}>
-      {expansion ? (
+    <View style={[styles.frame, expansion && styles.frameWithHandle]}>
+      <View style={[styles.panel, expansion && styles.panelWithHandle, { paddingBottom }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+      </View>
+      {expansion && (
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
+          <View collapsable={false} style={styles.handleArea}>
             <Touchable
               aria-label={t(expansion.isExpanded ? 'common.collapsePanel' : 'common.expandPanel')}
-              hitSlop={spacing.md}
               onPress={() => expansion.onChange(!expansion.isExpanded)}
-              style={styles.handleArea}
+              style={styles.handleButton}
             >
               <View style={styles.handle} />
             </Touchable>
           </View>
         </GestureDetector>
-      ) : (
-        <View style={styles.topSpacer} />
       )}
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  frame: { flexShrink: 1, pointerEvents: 'box-none' },
+  frameWithHandle: { marginTop: -HANDLE_OVERHANG, paddingTop: HANDLE_OVERHANG },
   panel: {
     flexShrink: 1,
+    paddingTop: spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.panel,
   },
-  handleArea: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  panelWithHandle: { paddingTop: HANDLE_STRIP_HEIGHT },
+  handleArea: { position: 'absolute', top: 0, left: '25%', right: '25%' },
+  handleButton: { height: MIN_TOUCH_SIZE, paddingTop: HANDLE_OVERHANG, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.handle },
-  topSpacer: { height: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.md },
 }));
