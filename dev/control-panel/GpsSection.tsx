@@ -75,7 +75,7 @@ function ReceiverControls({ gps: { store } }: { gps: FakeLocationProvider }) {
     <>
       <NumberControl
         label="Walking speed (m/s)"
-        value={state.speedMps}
+        value={Number(state.speedMps.toFixed(2))}
         onChange={(speedMps) => store.setState({ speedMps: Math.abs(speedMps) })}
       />
       <NumberControl

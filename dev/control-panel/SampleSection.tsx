@@ -29,6 +29,11 @@ export function SampleSection({ standIns, loadRuntime }: SectionProps) {
     setMessage(MESSAGES.loaded);
   }
 
+  async function wipeData() {
+    await (await loadRuntime()).userData.wipeData();
+    setMessage(MESSAGES.initial);
+  }
+
   return (
     <PanelSection title="Samples">
       <p role="status" aria-label="Sample status" className="sample-status">
@@ -38,6 +43,7 @@ export function SampleSection({ standIns, loadRuntime }: SectionProps) {
       <ButtonControl label="Play a sample day" onClick={() => playDay().catch(showError)} />
       {playback && <ButtonControl label="Stop and take over" onClick={() => playback.abortController.abort()} />}
       {!playback && <ButtonControl label="Load sample data" onClick={() => loadData().catch(showError)} />}
+      {!playback && <ButtonControl label="Wipe app data" onClick={() => wipeData().catch(showError)} />}
     </PanelSection>
   );
 }

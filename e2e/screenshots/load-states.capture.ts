@@ -23,11 +23,21 @@ async function captureLoadStates(phone: Locator, name: string, link: Locator) {
   await tapButton(phone, 'Retry');
 }
 
+/** Deletes the open item from outside its screen. */
+async function captureMissingState(phone: Locator, name: string) {
+  await new ControlPanel(phone.page()).clickButton('Wipe app data');
+  await expect(getVisibleText(phone, `This ${name} is gone`)).toBeVisible();
+  await expect(getVisibleText(phone, 'All data deleted')).toBeVisible();
+  await expect(getVisibleText(phone, 'All data deleted')).toBeHidden();
+  await captureState(phone, `${name}-missing`);
+}
+
 test('activities while loading and after an error', async ({ page, phone, panel }) => {
   await recordActivity(phone, panel);
   await restartApp(page);
   await captureLoadStates(phone, 'activities', phone.getByRole('tab', { name: 'Activities' }));
   await captureLoadStates(phone, 'activity', getButton(phone, /^Morning hike/));
+  await captureMissingState(phone, 'activity');
 });
 
 test('routes while loading and after an error', async ({ page, phone }) => {
@@ -35,6 +45,7 @@ test('routes while loading and after an error', async ({ page, phone }) => {
   await restartApp(page);
   await captureLoadStates(phone, 'routes', phone.getByRole('tab', { name: 'Routes' }));
   await captureLoadStates(phone, 'route', getButton(phone, new RegExp(`^${MAIN_TRAIL.name}`)));
+  await captureMissingState(phone, 'route');
 });
 
 test('crash screen', async ({ phone, panel }) => {

@@ -8,6 +8,7 @@ import { disableWebGl, selectFeaturedMap, waitForTerrain } from '../support/subs
 import { captureState } from './capture-state';
 
 test('a route in 3D while the tile server is unreachable', async ({ phone, panel, page }) => {
+  test.slow();
   await selectFeaturedMap(phone, panel);
   await tapButton(phone, 'Back');
   await importRoute(phone, toRouteFixture(MAIN_TRAIL));
@@ -21,6 +22,8 @@ test('a route in 3D while the tile server is unreachable', async ({ phone, panel
   await tapButton(phone, /3D/);
   await waitForTerrain(phone);
   await captureState(phone, 'terrain-route-offline', { isDense: true });
+  await tapButton(phone, 'Fly along');
+  await captureState(phone, 'terrain-flight');
 });
 
 test('3D problems', async ({ phone, panel, page }) => {

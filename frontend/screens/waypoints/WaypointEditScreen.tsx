@@ -1,16 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadError } from '../../components/LoadError';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { WaypointForm } from './WaypointForm';
 
 function SavedWaypointEditor({ waypointId }: { waypointId: string }) {
   const { t } = useTranslation();
   const { waypoints } = useRuntime();
+  const navigation = useAppNavigation();
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['waypointEdit', waypointId],
     queryFn: () => waypoints.readWaypoint(waypointId),
@@ -28,7 +31,9 @@ function SavedWaypointEditor({ waypointId }: { waypointId: string }) {
           problemIcon="location"
           title={t('waypoints.missing.title')}
           message={t('waypoints.missing.message')}
-        />
+        >
+          <Button label={t('common.actions.close')} onPress={navigation.goBack} />
+        </EmptyState>
       )}
     </Screen>
   );
