@@ -1,4 +1,5 @@
 import type { Runtime } from '@tarnway/frontend/features/runtime';
+import { storeActivity } from '../testing/stored-activities';
 import { MAIN_TRAIL, SAMPLE_TRAILS } from '../terrain/sample-trails';
 import { startCorridorDownload } from './download-corridor';
 import { getMorningMs } from './morning';
@@ -13,6 +14,6 @@ export async function loadSampleData(runtime: Runtime): Promise<void> {
     if (trail === MAIN_TRAIL) await startCorridorDownload(runtime, routeId);
     if (activityNames.includes(trail.name)) continue;
     const startMs = getMorningMs(services.clock.getNowMs(), -1 - trailIndex ** 2);
-    await activities.importActivity(createTrailActivity(trail, startMs));
+    await storeActivity(runtime, createTrailActivity(trail, startMs));
   }
 }

@@ -1,6 +1,6 @@
 import type { Runtime } from '@tarnway/frontend/features/runtime';
 import { createMemoryFile } from '../stand-ins/fake-file-picker';
-import { countRows, readStoredTrack } from './stored-activities';
+import { countRows, readStoredTrack, storeActivity } from './stored-activities';
 import { startTestApp, type TestApp, type TestAppOptions } from './test-app';
 import { generateWalk } from './track-records';
 
@@ -18,9 +18,9 @@ export const MAP_SOURCE = {
 /** Has 2 activities, a route, 2 waypoints, a custom map and a changed setting. */
 export async function startFilledApp(options: TestAppOptions = {}) {
   const app = await startTestApp(options);
-  const { activities, routes, waypoints, settings, mapSources } = app.runtime;
-  await activities.importActivity({ name: 'Ridge walk', type: 'hike', points: generateWalk(2000) });
-  await activities.importActivity({ name: 'ridge/walk', type: 'run', points: generateWalk(5) });
+  const { routes, waypoints, settings, mapSources } = app.runtime;
+  await storeActivity(app.runtime, { name: 'Ridge walk', type: 'hike', points: generateWalk(2000) });
+  await storeActivity(app.runtime, { name: 'ridge/walk', type: 'run', points: generateWalk(5) });
   await routes.createRoute(
     {
       name: 'Loop',

@@ -12,7 +12,7 @@ import { bundleScript } from '../../testing/bundle-script';
 import { formatTrackGpx, generateTrackPoints } from '../../testing/generate-track';
 import { buildMbtiles } from '../../testing/mbtiles-fixture';
 import { scaleRunCount } from '../../testing/run-count';
-import { countRows, readStoredTrack } from '../../testing/stored-activities';
+import { countRows, readStoredTrack, storeActivity } from '../../testing/stored-activities';
 import { generateWalk } from '../../testing/track-records';
 import { INPUT_FILE_NAME, openFileDevice } from '../file-device';
 import { generateKillPoints, runChild } from './child-runner';
@@ -98,9 +98,9 @@ function readSchemaAndRows({ sqlDriver }) {
   return Promise.all(tableNames.map((tableName) => sqlDriver.executeSql(`SELECT * FROM ${tableName}`)));
 }
 
-async function storeActivity(device) {
-  const { activities } = (await device.startApp()).runtime;
-  await activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(600) });
+async function storeWalk(device) {
+  const { runtime } = await device.startApp();
+  await storeActivity(runtime, { name: 'Walk', type: 'hike', points: generateWalk(600) });
 }
 
 const createArchive = async () => exportArchive(await startFilledApp());
@@ -110,7 +110,7 @@ const ATOMIC_OPERATIONS = [
   { operationName: 'importMbtiles', prepareDevice: writeMbtilesFile, readState: readResumedPacks },
   { operationName: 'importRoute', prepareDevice: (device) => writeGpxFile(device, 2600) },
   { operationName: 'importActivity', prepareDevice: (device) => writeGpxFile(device, 1100) },
-  { operationName: 'trimActivity', prepareDevice: storeActivity },
+  { operationName: 'trimActivity', prepareDevice: storeWalk },
   { operationName: 'restoreBackup', prepareDevice: async (device) => writeInputFile(device, await createArchive()) },
   {
     operationName: 'migrateDatabase',

@@ -1,6 +1,6 @@
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import { createPoint, createSample, generateWalk } from '@tarnway/dev/testing/track-records';
-import { countRows, readStoredTrack } from '@tarnway/dev/testing/stored-activities';
+import { countRows, readStoredTrack, storeActivity } from '@tarnway/dev/testing/stored-activities';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
 import { TEST_START_TIME_MS } from '@tarnway/dev/testing/test-time';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 function importPoints(points, onProgress = undefined) {
-  return activities.importActivity({ name: 'Walk', type: 'hike', points }, onProgress);
+  return storeActivity(app.runtime, { name: 'Walk', type: 'hike', points }, onProgress);
 }
 
 function countActivityRows(runtime = app.runtime) {
@@ -195,7 +195,7 @@ describe('edit and export', () => {
     await activities.changeActivityType(id, 'run');
     await activities.exportActivity(id);
     const [line] = (await readTrackFile(app.fileStorage.sharedFiles[0].bytes)).lines;
-    const copy = await activities.readActivity(await activities.importActivity({ ...line, type: line.activityType }));
+    const copy = await activities.readActivity(await storeActivity(app.runtime, { ...line, type: line.activityType }));
     expect(copy).toMatchObject({
       name: 'A & B <1>',
       type: 'run',

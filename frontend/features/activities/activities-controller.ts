@@ -6,7 +6,7 @@ import type { ActivityType } from '@tarnway/core/track/types';
 import { t } from 'i18next';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { createActivityRepository, HIDDEN_STATES, publishActivities } from '../../database/activity-repository';
+import { createActivityRepository, HIDDEN_STATES } from '../../database/activity-repository';
 import type { ActivityState } from '../../database/schema/activities';
 import { createTrackRepository, type Activity } from '../../database/track-repository';
 import { UserError } from '../errors/user-error';
@@ -91,13 +91,6 @@ export async function createActivitiesController({ database, services, toasts }:
     }
   }
 
-  async function importActivity(activity: ImportedActivity, onProgress?: ProgressCallback): Promise<string> {
-    const activityId = await stageActivity(activity, onProgress);
-    await database.runQuery((connection) => publishActivities(connection, [activityId]));
-    incrementRevision();
-    return activityId;
-  }
-
   /** Hides the activity, and purges it when the toast with Undo ends. */
   async function deleteActivity(activityId: string): Promise<void> {
     const isHidden = await activityRepository.updateActivity(activityId, 'saved', { state: 'deleted' });
@@ -151,7 +144,6 @@ export async function createActivitiesController({ database, services, toasts }:
     discardRecording,
     stageActivity,
     discardStagedActivities: purgeHiddenActivities,
-    importActivity,
     renameActivity: async (activityId: string, name: string) =>
       updateActivity(activityId, 'saved', { name: requireName(name) }),
     changeActivityType: (activityId: string, type: ActivityType) => updateActivity(activityId, 'saved', { type }),

@@ -1,7 +1,7 @@
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { generateTrackPoints } from '../../../dev/testing/generate-track';
-import { countRows } from '../../../dev/testing/stored-activities';
+import { countRows, storeActivity } from '../../../dev/testing/stored-activities';
 import { startTestApp } from '../../../dev/testing/test-app';
 
 const ROUTE = {
@@ -123,7 +123,7 @@ describe('createRouteFromActivity', () => {
       ...point,
       segmentIndex: index < 60 ? 0 : 1,
     }));
-    return app.runtime.activities.importActivity({ name: 'Morning hike', type: 'hike', points });
+    return storeActivity(app.runtime, { name: 'Morning hike', type: 'hike', points });
   }
 
   it('keeps the name and the pauses of the activity', async () => {

@@ -1,5 +1,5 @@
 import { exportArchive, restoreArchive, startFilledApp } from '@tarnway/dev/testing/backup';
-import { readStoredTrack } from '@tarnway/dev/testing/stored-activities';
+import { readStoredTrack, storeActivity } from '@tarnway/dev/testing/stored-activities';
 import { createPoint, generateWalk } from '@tarnway/dev/testing/track-records';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -8,7 +8,7 @@ describe.each([
   ['a restore', async (app) => restoreArchive(app, await exportArchive(await startFilledApp()))],
   [
     'an activity import',
-    ({ runtime }) => runtime.activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(3000) }),
+    ({ runtime }) => storeActivity(runtime, { name: 'Walk', type: 'hike', points: generateWalk(3000) }),
   ],
   [
     'a GPX export',

@@ -9,6 +9,7 @@ import {
 } from '@tarnway/dev/testing/backup';
 import { scaleRunCount } from '@tarnway/dev/testing/run-count';
 import { startTestApp } from '@tarnway/dev/testing/test-app';
+import { storeActivity } from '@tarnway/dev/testing/stored-activities';
 import { generateWalk } from '@tarnway/dev/testing/track-records';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -165,7 +166,7 @@ describe('restore', () => {
 
   it('restores all or nothing after a change to any byte', async () => {
     const app = await startTestApp();
-    await app.runtime.activities.importActivity({ name: 'Walk', type: 'hike', points: generateWalk(5) });
+    await storeActivity(app.runtime, { name: 'Walk', type: 'hike', points: generateWalk(5) });
     const expected = await readUserData(app.runtime);
     const original = zipDataFile(readDataFile(await exportArchive(app)));
     const property = fc.asyncProperty(
