@@ -1,5 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import baseConfig from '../../vitest.config';
 
 /** The long run of every test that calls `scaleRunCount`. */
 export default defineConfig({
@@ -14,7 +13,7 @@ export default defineConfig({
       'frontend/features/user-data/user-data-controller.test.ts',
     ],
     env: { FAULT_RUN_FACTOR: process.env.FAULT_RUN_FACTOR ?? '50' },
-    execArgv: baseConfig.test?.execArgv,
+    execArgv: ['--max-old-space-size=256'],
     reporters: 'verbose',
     maxConcurrency: 8,
     testTimeout: 2 * 3600_000,

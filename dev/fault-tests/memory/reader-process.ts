@@ -1,5 +1,5 @@
 /** Usage: reader-process OPERATION DIRECTORY. Hands the app one file, and prints a `ReadResult` as JSON. */
-import { open } from 'node:fs/promises';
+import { openSync, readSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { UserError } from '@tarnway/frontend/features/errors/user-error';
 import type { PickedFile } from '@tarnway/frontend/services/file-picker';
@@ -13,15 +13,15 @@ interface ReadResult {
 }
 
 /** Like a file on a phone, it takes no memory until it is read. */
-async function openPickedFile(filePath: string): Promise<PickedFile> {
-  const handle = await open(filePath);
+function openPickedFile(filePath: string): PickedFile {
+  const descriptor = openSync(filePath, 'r');
   return {
     name: INPUT_FILE_NAME,
     uri: filePath,
-    byteCount: (await handle.stat()).size,
+    byteCount: statSync(filePath).size,
     async readBytes(offset, byteCount) {
-      const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
-      return buffer.subarray(0, bytesRead);
+      const bytes = new Uint8Array(byteCount);
+      return bytes.subarray(0, readSync(descriptor, bytes, 0, byteCount, offset));
     },
   };
 }
@@ -45,7 +45,7 @@ async function restoreBackup(): Promise<string | null> {
   }
 }
 
-standIns.filePicker.setNextFile(await openPickedFile(join(directory, INPUT_FILE_NAME)));
+standIns.filePicker.setNextFile(openPickedFile(join(directory, INPUT_FILE_NAME)));
 const startKib = process.memoryUsage.rss() / 1024;
 const refusal = await (operationName === 'restoreBackup' ? restoreBackup() : previewFile());
 const memoryGrowthMib = Math.round((process.resourceUsage().maxRSS - startKib) / 1024);
