@@ -8,18 +8,17 @@ const STRAVA_POWER_START_TAG = '<power xmlns="urn:tarnway:gpx">';
 
 export const SEGMENT_BREAK = '</trkseg>\n<trkseg>\n';
 
-/** Rounds to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
-function createStartTagFormatter(tagName: string): (lat: number, lon: number) => string {
+/** Formats a start tag and `ele`, rounded to about 1 cm. The schema allows neither an exponent nor a longitude of +180. */
+function createPointStartFormatter(tagName: string): (lat: number, lon: number, ele?: number | null) => string {
   const prefix = `<${tagName} lat="`;
-  return (lat, lon) => prefix + lat.toFixed(7) + '" lon="' + (lon > 179.9999999 ? -180 : lon).toFixed(7) + '">';
+  return (lat, lon, ele) => {
+    const position = prefix + lat.toFixed(7) + '" lon="' + (lon > 179.9999999 ? -180 : lon).toFixed(7);
+    return typeof ele === 'number' ? position + '"><ele>' + Math.round(ele * 100) / 100 + '</ele>' : position + '">';
+  };
 }
 
-export const formatWaypointStartTag = createStartTagFormatter('wpt');
-export const formatTrackPointStartTag = createStartTagFormatter('trkpt');
-
-export function formatElevation(ele: number | null | undefined): string {
-  return typeof ele === 'number' ? `<ele>${Math.round(ele * 100) / 100}</ele>` : '';
-}
+export const formatWaypointStart = createPointStartFormatter('wpt');
+export const formatTrackPointStart = createPointStartFormatter('trkpt');
 
 function formatPower(powerW: number): string {
   const watts = Math.round(powerW);
@@ -72,8 +71,8 @@ export function createTrackPointFormatter(): (point: FilePoint) => string {
     const { lat, lon, ele, timeMs } = point;
     const segmentBreak = segmentIndex === null || segmentIndex === point.segmentIndex ? '' : SEGMENT_BREAK;
     segmentIndex = point.segmentIndex;
-    const start = segmentBreak + formatTrackPointStartTag(lat, lon);
+    const start = segmentBreak + formatTrackPointStart(lat, lon, ele);
     const time = timeMs === null ? '' : formatTime(timeMs);
-    return start + formatElevation(ele) + time + formatSensorValues(point) + '</trkpt>\n';
+    return start + time + formatSensorValues(point) + '</trkpt>\n';
   };
 }

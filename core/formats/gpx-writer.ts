@@ -1,13 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 import type { RouteLine, WaypointFields, WaypointKind } from '../route/types';
 import type { ActivityType } from '../track/types';
-import {
-  createTrackPointFormatter,
-  formatElevation,
-  formatTrackPointStartTag,
-  formatWaypointStartTag,
-  SEGMENT_BREAK,
-} from './gpx-points';
+import { createTrackPointFormatter, formatTrackPointStart, formatWaypointStart, SEGMENT_BREAK } from './gpx-points';
 import type { FilePoint } from './types';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -41,7 +35,7 @@ function formatTextElement(tagName: string, text: string): string {
 
 function formatWaypoint({ lat, lon, name, note, kind }: WaypointFields): string {
   const text = formatTextElement('name', name) + formatTextElement('desc', note);
-  return `${formatWaypointStartTag(lat, lon)}${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
+  return `${formatWaypointStart(lat, lon)}${text}<sym>${GARMIN_SYMBOLS[kind]}</sym><type>${kind}</type></wpt>\n`;
 }
 
 interface GpxTrackHeader {
@@ -86,8 +80,7 @@ export function* generateRouteGpx(
       .slice(startIndex, startIndex + ROUTE_CHUNK_POINT_COUNT)
       .map((coordinate, offset) => {
         const segmentBreak = breakIndexes.has(startIndex + offset) ? SEGMENT_BREAK : '';
-        const startTag = formatTrackPointStartTag(coordinate[1], coordinate[0]);
-        return `${segmentBreak}${startTag}${formatElevation(coordinate[2])}</trkpt>\n`;
+        return segmentBreak + formatTrackPointStart(coordinate[1], coordinate[0], coordinate[2]) + '</trkpt>\n';
       })
       .join('');
   }
