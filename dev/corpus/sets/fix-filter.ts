@@ -3,7 +3,7 @@ import path from 'node:path';
 import { toRouteLine } from '@tarnway/core/formats/file-line';
 import { readTrackFile } from '@tarnway/core/formats/read-track-file';
 import type { Fix } from '@tarnway/core/track/types';
-import { computeMedian } from '../../../benchmarks/support/measure';
+import { median } from 'es-toolkit';
 import { generateWalkWithRests, measureFilterErrors } from '../../gps/filter-evaluation';
 import type { CorpusResult, CorpusSet } from '../corpus-set';
 
@@ -31,7 +31,7 @@ function checkWalks(walks: Fix[][], hasSpeed: boolean): CorpusResult[] {
     ['maximum distance error in percent', Math.max(...errors.map((error) => error.distancePercent)), limitPercent],
     ['maximum moving time error in percent', Math.max(...errors.map((error) => error.movingTimePercent)), limitPercent],
     ['maximum ascent error in meters', Math.max(...ascentErrorsM), 130],
-    ['median ascent error in meters', computeMedian(ascentErrorsM), 45],
+    ['median ascent error in meters', median(ascentErrorsM), 45],
   ];
   return figures.map(([label, value, limit]) => ({
     name: `${errors.length} noisy walks ${hasSpeed ? 'with' : 'without'} speed`,
