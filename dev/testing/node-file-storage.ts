@@ -7,11 +7,13 @@ import type { FileStorage, StoragePath } from '@tarnway/frontend/services/file-s
 export function createNodeFileStorage(rootDirectory: string): FileStorage {
   const resolvePath = (storagePath: StoragePath) => path.join(rootDirectory, storagePath);
   const temporaryPath = path.join(rootDirectory, 'partial-write');
+  let lastWriteDirectory: string | null = null;
 
   function prepareDestination(storagePath: StoragePath): string {
     const filePath = resolvePath(storagePath);
     const directory = path.dirname(filePath);
-    if (!fs.existsSync(directory)) fs.mkdirSync(directory, { recursive: true });
+    if (directory !== lastWriteDirectory) fs.mkdirSync(directory, { recursive: true });
+    lastWriteDirectory = directory;
     return filePath;
   }
 
@@ -45,7 +47,10 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
       return sizes;
     },
     deleteFile: async (storagePath) => fs.rmSync(resolvePath(storagePath), { force: true }),
-    deleteDirectory: async (storagePath) => fs.rmSync(resolvePath(storagePath), { force: true, recursive: true }),
+    async deleteDirectory(storagePath) {
+      lastWriteDirectory = null;
+      fs.rmSync(resolvePath(storagePath), { force: true, recursive: true });
+    },
     getFreeByteCount: async () => null,
     shareFile: () => Promise.reject(new Error('shareFile is not available in Node')),
   };

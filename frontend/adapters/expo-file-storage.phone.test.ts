@@ -25,6 +25,15 @@ it('creates parent directories and replaces an existing file', async () => {
   expect(await storage.readFile(PATH)).toEqual(Uint8Array.of(4));
 });
 
+it('creates a parent directory again after its deletion', async () => {
+  await storage.writeFile(PATH, Uint8Array.of(1));
+  await storage.deleteDirectory('documents/tiles');
+
+  await storage.writeFile(PATH, Uint8Array.of(2));
+
+  expect(await storage.readFile(PATH)).toEqual(Uint8Array.of(2));
+});
+
 it('reports a full disk and leaves no file after a short write', async () => {
   const { write } = File.prototype;
   jest.spyOn(File.prototype, 'write').mockImplementation(function (this: File, content) {

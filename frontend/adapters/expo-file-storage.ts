@@ -27,6 +27,8 @@ function assertByteCount(file: File, expectedByteCount: number): void {
 }
 
 export function createExpoFileStorage(): FileStorage {
+  /** Consecutive tiles share a directory, so most writes need no native call to create it. */
+  let lastWriteDirectoryPath: string | null = null;
   return {
     getUri: (path) => Paths.join(...resolvePath(path)),
     async readFile(path) {
@@ -39,7 +41,10 @@ export function createExpoFileStorage(): FileStorage {
     },
     async writeFile(path, bytes) {
       const file = getFile(path);
-      createParentDirectory(file);
+      const directoryPath = path.slice(0, path.lastIndexOf('/'));
+      if (directoryPath !== lastWriteDirectoryPath) createParentDirectory(file);
+      // The system can delete a cache directory at any time.
+      lastWriteDirectoryPath = path.startsWith('cache/') ? null : directoryPath;
       // The write and the move are synchronous, so all calls can share one temporary name.
       const temporaryFile = getFile('cache/partial-write');
       temporaryFile.write(bytes);
@@ -72,6 +77,7 @@ export function createExpoFileStorage(): FileStorage {
       if (file.exists) file.delete();
     },
     async deleteDirectory(path) {
+      lastWriteDirectoryPath = null;
       const directory = getDirectory(path);
       if (directory.exists) directory.delete();
     },
