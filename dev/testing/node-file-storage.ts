@@ -5,7 +5,7 @@ import type { FileStorage, StoragePath } from '@tarnway/frontend/services/file-s
 
 /** Real files below `rootDirectory`. Like the phone's adapter, it uses synchronous calls and a temporary file. */
 export function createNodeFileStorage(rootDirectory: string): FileStorage {
-  const resolvePath = (storagePath: StoragePath) => path.join(rootDirectory, storagePath);
+  const resolvePath = (storagePath: StoragePath) => `${rootDirectory}/${storagePath}`;
   const temporaryPath = path.join(rootDirectory, 'partial-write');
   let lastWriteDirectory: string | null = null;
 
